@@ -1,0 +1,35 @@
+- number: 67
+  text: Der Hersteller deiner aufblasbaren Rettungsweste nennt keine kürzere Frist. Wann muss sie spätestens zur Wartung?
+  correct: Nach zwei Jahren.
+  distractors:
+    - Nach einem Jahr.
+    - Nach drei Jahren.
+    - Nach fünf Jahren.
+  explanation: Auslöser, Patrone und Schwimmkörper altern auch unbenutzt. Für aufblasbare Rettungsmittel gilt die Frist des Herstellers, spätestens nach zwei Jahren ist die Wartung fällig.
+
+- number: 70
+  text: Du bist mit einem anderen Boot zusammengestoßen. Was ist deine Pflicht?
+  correct: Helfen, bleiben, solange du gebraucht wirst, und Daten austauschen.
+  distractors:
+    - Helfen, ein Notsignal geben und danach den nächsten Hafen anlaufen.
+    - Daten austauschen, weiterfahren und vom Hafen aus Hilfe schicken.
+    - Abstand halten, die Polizei rufen und ihr die Hilfeleistung überlassen.
+  explanation: Nach einer Kollision hilfst du zuerst und bleibst, bis niemand mehr Beistand braucht. Damit sich der Schaden klären lässt, tauscht ihr außerdem alle nötigen Daten aus.
+
+- number: 276
+  text: Ein Crewmitglied treibt neben dem Boot, die Leinenverbindung steht. Welche Ausrüstung hilft, es an Bord zu holen?
+  correct: Rettungsschlaufe, Talje am Großbaum, Bergenetz, Badeleiter.
+  distractors:
+    - Rettungsschlaufe, Treibanker am Heck, Bergenetz, Badeleiter.
+    - Rettungsschlaufe, Talje am Großbaum, Ankerkette, Badeleiter.
+    - Markierungsboje, Talje am Großbaum, Bergenetz, Treibanker.
+  explanation: Die Leine hält die Person am Boot. Hinauf kommt sie über die Badeleiter oder mit Rettungsschlaufe, Bergenetz und einer Talje am Großbaum. Boje, Treibanker und Kette heben niemanden.
+
+- number: 277
+  text: Euer Boot ist gekentert und treibt kieloben, das Ufer ist in Sicht. Was tut ihr?
+  correct: Zusammen am Boot bleiben, Kräfte sparen, auf euch aufmerksam machen.
+  distractors:
+    - Zusammen zum Ufer schwimmen, Pausen machen, dabei um Hilfe rufen.
+    - Den besten Schwimmer losschicken, am Boot bleiben, Kräfte sparen.
+    - Zusammen am Boot bleiben, kräftig strampeln, nach Wertsachen tauchen.
+  explanation: Der Rumpf trägt und ist viel besser zu sehen als ein Kopf im Wasser. Bleibt deshalb gemeinsam am Boot, spart Kraft und macht Helfer auf euch aufmerksam.

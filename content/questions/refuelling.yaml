@@ -1,0 +1,17 @@
+- number: 49
+  text: Du liegst an der Bootstankstelle. Wie tankst du sicher?
+  correct: Motor aus, keine Flamme, keine Schalter betätigen, Überlaufen vorbeugen.
+  distractors:
+    - Motor im Leerlauf, keine Flamme, keine Schalter betätigen, Überlaufen vorbeugen.
+    - Motor aus, keine Flamme, dabei das Kajütlicht einschalten, Überlaufen vorbeugen.
+    - Motor aus, keine Flamme, keine Schalter betätigen, bis zum Überlauf füllen.
+  explanation: 'Kraftstoffdämpfe zünden schon durch einen Funken. Darum: Motor aus, kein offenes Feuer, Finger weg von elektrischen Schaltern. Sorge auch dafür, dass nichts überläuft.'
+
+- number: 60
+  text: Dein Boot bleibt drei Wochen unbeaufsichtigt im Hafen. Was erledigst du, bevor du gehst?
+  correct: Seeventile zu, Hauptschalter des Bordnetzes aus.
+  distractors:
+    - Seeventile auf, Hauptschalter des Bordnetzes aus.
+    - Wassertank auffüllen, Bordnetz eingeschaltet lassen.
+    - Tagestank schließen, Kraftstofffilter entwässern.
+  explanation: Geschlossene Seeventile verhindern, dass durch einen undichten Schlauch Wasser eindringt. Der ausgeschaltete Hauptschalter schützt vor Kurzschluss und Kabelbrand.

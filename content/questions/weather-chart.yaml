@@ -1,0 +1,26 @@
+- number: 260
+  text: Was liest du aus diesem Symbol der Wetterkarte ab?
+  correct: Nordwestwind mit 3 Bft, keine Wolken.
+  distractors:
+    - Südostwind mit 3 Bft, keine Wolken.
+    - Nordwestwind mit 2 Bft, keine Wolken.
+    - Nordwestwind mit 3 Bft, ganz bedeckt.
+  explanation: 'Der Schaft zeigt, woher der Wind kommt: aus Nordwest. Eine lange Fieder zählt 2 Bft, eine kurze 1 Bft, zusammen 3. Der leere Kreis bedeutet wolkenlos.'
+
+- number: 265
+  text: Wie deutest du diesen Ausschnitt einer Wetterkarte?
+  correct: Hoch auf der Nordhalbkugel, Isobaren in hPa.
+  distractors:
+    - Hoch auf der Südhalbkugel, Isobaren in hPa.
+    - Tief auf der Nordhalbkugel, Isobaren in hPa.
+    - Hoch mit Zugrichtung Nordwest, Isobaren in hPa.
+  explanation: Das H und der zum Kern steigende Druck kennzeichnen ein Hoch, hier auf der Nordhalbkugel. Die Isobaren nennen den Luftdruck in hPa; eine Zugrichtung ist nicht eingezeichnet.
+
+- number: 266
+  text: Welche Wetterlage erkennst du in dieser Karte?
+  correct: Tief der Nordhalbkugel, die Warmfront läuft vor der Kaltfront.
+  distractors:
+    - Tief der Nordhalbkugel, die Kaltfront läuft vor der Warmfront.
+    - Tief der Südhalbkugel, die Warmfront läuft vor der Kaltfront.
+    - Hoch der Nordhalbkugel, die Kaltfront läuft vor der Warmfront.
+  explanation: Um ein Tief der Nordhalbkugel strömen warme und kalte Luft gegen den Uhrzeigersinn. Die Warmfront (Halbkreise) läuft der Kaltfront (Dreiecke) voraus; die Isobaren nennen den Druck in hPa.
