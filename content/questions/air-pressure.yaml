@@ -18,7 +18,7 @@
 
 - number: 263
   text: Dein Barometer ist in drei Stunden um 7 hPa gefallen. Worauf stellst du dich ein?
-  correct: Auf Starkwind oder Sturm.
+  correct: Auf Starkwind oder sogar Sturm.
   distractors:
     - Auf Flaute oder leichten Wind.
     - Auf Aufklaren und Sonne.

@@ -1,6 +1,6 @@
 - number: 3
   text: Welches dieser Boote gilt als „in Fahrt“?
-  correct: Ein Boot, das mit gestopptem Motor treibt.
+  correct: Ein Boot, das mit gestopptem Motor in der Bucht treibt.
   distractors:
     - Ein Boot, das vor Anker im Strom schwojt.
     - Ein Boot, das mit laufendem Motor am Steg festliegt.
@@ -9,7 +9,7 @@
 
 - number: 8
   text: Du sollst die Fender in Luv ausbringen. Wohin gehst du?
-  correct: Auf die Seite, von der der Wind kommt.
+  correct: Auf die Seite, auf die der Wind gerade trifft.
   distractors:
     - Auf die Seite, die im Windschatten liegt.
     - Auf die rechte Seite, zum Bug gesehen.

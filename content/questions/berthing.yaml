@@ -1,6 +1,6 @@
 - number: 35
   text: Du läufst den Steg gegen Wind und Strom an. Welchen Vorteil hast du dadurch?
-  correct: Das Boot wird gebremst und bleibt gut steuerbar.
+  correct: Das Boot wird gebremst und bleibt dabei gut steuerbar.
   distractors:
     - Das Boot erzeugt weder Sog noch Wellenschlag.
     - Das Boot braucht weniger Wasser unter dem Kiel.

@@ -1,6 +1,6 @@
 - number: 42
   text: Du stürzt am Steuer, und die Quickstopp-Leine reißt vom Schalter ab. Was passiert?
-  correct: Zündung oder Kraftstoffzufuhr werden unterbrochen.
+  correct: Zündung oder Kraftstoffzufuhr werden getrennt, der Motor geht aus.
   distractors:
     - Das Getriebe schaltet auf Rückwärtsschub und bremst.
     - Der Motor setzt kurz aus und springt von selbst wieder an.
@@ -9,7 +9,7 @@
 
 - number: 56
   text: Im Leerlauf läuft der Motor rund. Sobald du einkuppelst, stirbt er ab. Was vermutest du?
-  correct: Eine Leine blockiert den Propeller.
+  correct: Eine Leine oder ein Netz blockiert den Propeller.
   distractors:
     - Schmutz verstopft den Ölfilter.
     - Ein Knick sperrt die Kraftstoffleitung.

@@ -27,7 +27,7 @@
 
 - number: 55
   text: Nach dem Anlassen geht die Ölkontrollleuchte nicht aus. Woran kann das liegen?
-  correct: An der Öldruckpumpe oder am Druckschalter.
+  correct: An der Öldruckpumpe oder am Öldruckschalter.
   distractors:
     - An einem etwas zu hohen Ölstand im Motor.
     - Am FI-Schalter oder am Landstromanschluss.

@@ -36,7 +36,7 @@
 
 - number: 66
   text: Das Essen ist fertig, du brauchst die Gasanlage nicht mehr. Wie setzt du sie außer Betrieb?
-  correct: Du drehst Absperrventile und Haupthahn zu.
+  correct: Du drehst die Absperrventile und den Haupthahn zu.
   distractors:
     - Du drehst den Regler am Kocher zu, mehr nicht.
     - Du lässt das restliche Gas aus der Flasche ab.

@@ -27,7 +27,7 @@
 
 - number: 234
   text: Du willst dich über eine fremde Küste, ihre Häfen und die Naturverhältnisse informieren. Wozu greifst du?
-  correct: Zum See- und zum Hafenhandbuch.
+  correct: Zum Seehandbuch und zum Hafenhandbuch.
   distractors:
     - Zu den Nachrichten für Seefahrer.
     - Zum Leuchtfeuerverzeichnis.

@@ -36,7 +36,7 @@
 
 - number: 47
   text: Bei der Übernahme eines Bootes fragst du, wie herum der Propeller dreht. Wofür musst du das vor allem wissen?
-  correct: Für Manöver wie das An- und Ablegen.
+  correct: Für Manöver wie Anlegen, Ablegen und Wenden.
   distractors:
     - Für das Kurshalten auf langen Strecken.
     - Für das Überholen im Fahrwasser.

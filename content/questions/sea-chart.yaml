@@ -1,6 +1,6 @@
 - number: 235
   text: Auf dem Charterboot liegt eine Seekarte deines Reviers. Was prüfst du, bevor du nach ihr fährst?
-  correct: Ob alle aktuellen Berichtigungen eingearbeitet sind.
+  correct: Ob die neuesten Berichtigungen schon eingearbeitet sind.
   distractors:
     - Ob ihre Tiefen auf das Hochwasser bezogen sind.
     - Ob ihre Nummer noch zum Verlagskatalog passt.

@@ -9,7 +9,7 @@
 
 - number: 51
   text: Du setzt mit Einbaumotor und starrer Welle zurück. Warum reagiert das Boot zunächst nicht auf das Ruder?
-  correct: Das Ruderblatt wird noch nicht angeströmt.
+  correct: Das Ruderblatt wird noch nicht vom Wasser angeströmt.
   distractors:
     - Der Radeffekt erzeugt Unterdruck am Ruder.
     - Das Ruderblatt sitzt zu weit vom Propeller entfernt.

@@ -1,6 +1,6 @@
 - number: 233
   text: Im Seegat zwischen zwei Inseln läuft der Ebbstrom gegen kräftigen Wind. Womit rechnest du?
-  correct: Mit steiler See und Brechern.
+  correct: Mit steilen Wellen und Brechern.
   distractors:
     - Mit einer geglätteten See.
     - Mit langer, flacher Dünung.
@@ -11,7 +11,7 @@
   text: 'Der Hafenmeister sagt: „Wir haben Ebbe.“ Was heißt das genau?'
   correct: Das Wasser fällt, bis Niedrigwasser erreicht ist.
   distractors:
-    - Das Wasser steht gerade auf seinem tiefsten Stand.
+    - Das Wasser steht auf seinem tiefsten Stand.
     - Das Wasser steigt, bis Hochwasser erreicht ist.
     - Das Wasser bleibt unter dem mittleren Stand.
   explanation: 'Ebbe ist ein Vorgang: das Fallen des Wassers zwischen Hochwasser und dem nächsten Niedrigwasser. Sie ist weder ein Wasserstand noch eine Zeitspanne.'

@@ -9,7 +9,7 @@
 
 - number: 36
   text: In einer schmalen Fahrrinne kommt dir eine Motoryacht entgegen. Wie passierst du sie?
-  correct: Mit weniger Fahrt und genügend seitlichem Abstand.
+  correct: Mit weniger Fahrt und ausreichendem seitlichem Abstand.
   distractors:
     - Mit mehr Fahrt, damit die Begegnung kurz bleibt.
     - Mit gleicher Fahrt, solange du mit dem Strom läufst.
