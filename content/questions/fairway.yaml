@@ -11,7 +11,7 @@
   text: Wonach richtet sich außerhalb des Watts, welche Seite eines Fahrwassers seine Steuerbordseite ist?
   correct: Sie liegt rechts, wenn man von See kommt.
   distractors:
-    - Sie liegt rechts, wenn man seewärts fährt.
+    - Sie liegt links, wenn man von See kommt.
     - Sie liegt dort, wo die roten Tonnen liegen.
     - Sie wechselt mit der Richtung des Gezeitenstroms.
   explanation: Die Seiten sind aus der Sicht eines von See kommenden Schiffes benannt. An dessen Steuerbordseite liegen die grünen Tonnen mit den ungeraden Nummern.

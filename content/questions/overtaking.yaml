@@ -18,9 +18,9 @@
 
 - number: 168
   text: Auf einer Seeschifffahrtsstraße darfst du an Engstellen, in unübersichtlichen Kurven und bei Verbotszeichen nicht überholen. Wo außerdem nicht?
-  correct: An Schleusen und nahe fahrenden Seil- oder Kettenfähren.
+  correct: An Schleusen und bei nicht frei fahrenden Fähren in Fahrt.
   distractors:
     - An Schleusen und überall außerhalb des Fahrwassers.
-    - In Verkehrstrennungsgebieten und nahe fahrenden Seilfähren.
-    - In Nationalparks und in ausgewiesenen Naturschutzgebieten.
+    - In Verkehrstrennungsgebieten und bei allen Fähren.
+    - In Nationalparks und in Naturschutzgebieten.
   explanation: 'Verboten ist das Überholen, wo Platz oder Übersicht fehlen: an Engstellen, unübersichtlichen Krümmungen, Schleusen, bei nicht frei fahrenden Fähren in Fahrt und wo Zeichen es untersagen.'

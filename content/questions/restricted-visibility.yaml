@@ -22,7 +22,7 @@
   distractors:
     - An Ort und Stelle ankern, sonst dem Kielwasser eines Schiffes folgen.
     - In der Mitte des Fahrwassers bleiben und dabei laufend die Tiefe loten.
-    - Im Fahrwasser bleiben und zügig bis zum nächsten Hafen durchfahren, ganz rechts.
+    - Ganz rechts im Fahrwasser bleiben und bis zum nächsten Hafen fahren.
   explanation: Ohne Ortung bemerkst du große Schiffe zu spät. Im flachen Wasser neben dem Fahrwasser erreichen sie dich nicht. Nur wenn du nicht hinauskommst, hältst du dich äußerst rechts.
 
 - number: 274
