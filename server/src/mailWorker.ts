@@ -1,0 +1,89 @@
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import { Logger as QueueLogger, run, runMigrations, type RunnerOptions, type TaskList } from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { z } from 'zod';
+
+import { findUnmailedFeedback, markFeedbackMailed, SEND_MAIL_TASK } from './feedbackRepository';
+import type { SendFeedbackMail } from './mailer';
+
+interface MailWorkerOptions {
+  pool: Pool;
+  sendMail: SendFeedbackMail;
+  logger: Logger;
+}
+
+interface MailWorker {
+  /** Resolves after the running jobs have finished. */
+  stop(): Promise<void>;
+}
+
+const UNLOCK_TASK = 'unlock_stale_jobs';
+const CONCURRENT_JOBS = 4;
+const RESTART_DELAY_MS = 2_000;
+const QUEUE_LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+const mailJobSchema = z.object({ id: z.uuid() });
+
+/** Resolves once the queue's tables exist. */
+export async function startMailWorker(options: MailWorkerOptions): Promise<MailWorker> {
+  const { pool, logger } = options;
+  const runnerOptions: RunnerOptions = {
+    pgPool: pool,
+    taskList: createTaskList(options),
+    crontab: `* * * * * ${UNLOCK_TASK} ?max=1&priority=-1`,
+    concurrency: CONCURRENT_JOBS,
+    noHandleSignals: true,
+    logger: new QueueLogger(() => (level, message) => logger[QUEUE_LOG_LEVELS[level]](message)),
+  };
+  await runMigrations(runnerOptions);
+  await unlockStaleJobs(pool);
+
+  const controller = new AbortController();
+  const supervision = superviseRunner(runnerOptions, controller.signal, logger);
+  return {
+    async stop() {
+      controller.abort();
+      await supervision;
+    },
+  };
+}
+
+function createTaskList({ pool, sendMail, logger }: MailWorkerOptions): TaskList {
+  return {
+    [SEND_MAIL_TASK]: async (payload) => {
+      const { id } = mailJobSchema.parse(payload);
+      const feedback = await findUnmailedFeedback(pool, id);
+      if (!feedback) return;
+      // Any error is retried, SMTP 5xx too: sender and recipient are fixed, so it signals a configuration to repair.
+      await sendMail(feedback);
+      await markFeedbackMailed(pool, id);
+      logger.info({ feedbackId: id }, 'Feedback mailed');
+    },
+    [UNLOCK_TASK]: () => unlockStaleJobs(pool),
+  };
+}
+
+/** The queue keeps the locks of a killed process for 4 hours. This releases them after a minute. */
+async function unlockStaleJobs(pool: Pool): Promise<void> {
+  await pool.query(`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'
+    ))`);
+}
+
+/** Restarts the runner, which exits if the database is unavailable for too long, until `signal` aborts. */
+async function superviseRunner(runnerOptions: RunnerOptions, signal: AbortSignal, logger: Logger): Promise<void> {
+  const abortEvent = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await run(runnerOptions);
+      await Promise.race([runner.promise, abortEvent]);
+      if (signal.aborted) return await runner.stop();
+    } catch (error) {
+      logger.error({ err: error }, 'Mail queue runner failed');
+    }
+    await delay(RESTART_DELAY_MS);
+  }
+}
