@@ -27,9 +27,9 @@
 
 - number: 130
   text: Ein manövrierbehinderter Kabelleger und dein Motorboot haben sich auf offener See in Sicht und sind auf Kollisionskurs. Wer ist ausweichpflichtig?
-  correct: Mein Motorboot, egal von welcher Seite er kommt.
+  correct: Mein Motorboot, auch wenn er von Backbord kommt.
   distractors:
-    - Der Kabelleger, wenn er von Backbord kommt.
+    - Der Kabelleger, wenn er mich an Steuerbord hat.
     - Der Kabelleger, solange er Fahrt durchs Wasser macht.
     - Beide, jeder mit einer Drehung nach Steuerbord.
   explanation: Ein manövrierbehindertes Fahrzeug ist durch seine Arbeit gebunden. Das frei bewegliche Maschinenfahrzeug muss ihm deshalb ausweichen.

@@ -8,7 +8,7 @@
   explanation: Auf Gegenkurs weichen beide Motorboote aus, jedes nach Steuerbord. So passieren sie einander Backbord an Backbord. Luv und Lee zählen nur unter Seglern.
 
 - number: 15
-  text: Du fährst unter Motor. Von Steuerbord kreuzt ein anderes Motorboot deinen Kurs, die Peilung steht. Wer weicht aus?
+  text: Du fährst auf freier See unter Motor. Von Steuerbord kreuzt ein anderes Motorboot deinen Kurs, die Peilung steht. Wer weicht aus?
   correct: Ich, weil ich das andere Boot an Steuerbord habe.
   distractors:
     - Das andere Boot, weil es mich an Backbord hat.
