@@ -1,6 +1,6 @@
 - number: 42
   text: Du stürzt am Steuer, und die Quickstopp-Leine reißt vom Schalter ab. Was passiert?
-  correct: Zündung oder Kraftstoffzufuhr werden getrennt, der Motor geht aus.
+  correct: Die Zündung oder die Kraftstoffzufuhr wird sofort unterbrochen.
   distractors:
     - Das Getriebe schaltet auf Rückwärtsschub und bremst.
     - Der Motor setzt kurz aus und springt von selbst wieder an.

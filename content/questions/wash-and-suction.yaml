@@ -1,8 +1,8 @@
 - number: 34
   text: Deine Crew möchte einen fahrenden Frachter aus nächster Nähe sehen. Welche Gefahr spricht dagegen?
-  correct: Sein Sog zieht dich an die Bordwand, seine Wellen können dich umwerfen.
+  correct: Sein Sog zieht dich an die Bordwand, in seinen Wellen kannst du kentern.
   distractors:
-    - Sein Sog zieht dir das Kühlwasser ab, seine Wellen überdrehen den Motor.
+    - Sein Sog drückt dich von der Bordwand weg, in seinen Wellen verlierst du Fahrt.
     - Sein Stau bremst dich ab, seine Wellen schieben dich vor seinen Bug.
     - Sein Sog bringt ihn selbst vom Kurs ab, dein Boot bleibt dabei stabil.
   explanation: Ein großes Schiff verdrängt viel Wasser. Bug- und Heckwelle können ein kleines Boot zum Kentern bringen, und der Sog an der Bordwand kann es bis zur Kollision heranziehen.
