@@ -12,8 +12,8 @@
   correct: Sie markiert ein besonderes Gebiet oder eine besondere Stelle.
   distractors:
     - Sie markiert ein Sperrgebiet, das niemand befahren darf.
-    - Sie markiert ein Schießgebiet, in dem die Marine gerade übt.
-    - Sie markiert ein Badegebiet, das nur Schwimmer nutzen dürfen.
+    - Sie markiert ein Schießgebiet, in dem die Marine übt.
+    - Sie markiert ein Badegebiet, das Schwimmern gehört.
   explanation: Ganz gelbe Tonnen sind Sonderzeichen für besondere Gebiete und Stellen. Worum es genau geht, verraten erst die Aufschrift oder die Seekarte.
 
 - number: 183
@@ -57,7 +57,7 @@
   text: Wovor warnen diese Zeichen am Signalmast?
   correct: Vor einer außergewöhnlichen Behinderung der Schifffahrt.
   distractors:
-    - Vor einer dauernden Sperrung der ganzen Seeschifffahrtsstraße.
-    - Vor einer zeitweiligen Sperrung der Seeschifffahrtsstraße.
+    - Vor einer dauernden Sperrung der Wasserstraße.
+    - Vor einer zeitweiligen Sperrung der Wasserstraße.
     - Vor einer Anlage, die keinen Wellenschlag verträgt.
   explanation: Zwei Bälle über einem Kegel mit der Spitze nach unten, nachts Rot-Rot-Grün, melden eine außergewöhnliche Schifffahrtsbehinderung. Eine Sperrung wäre Rot-Grün-Weiß.

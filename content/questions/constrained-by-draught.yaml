@@ -1,5 +1,5 @@
 - number: 108
-  text: Im Fahrwasser kommt ein Schiff mit diesen Lichtern auf. Was gilt für dieses Schiff?
+  text: Im Fahrwasser kommt ein Schiff mit diesen Lichtern auf. Was weißt du darüber?
   correct: Es ist tiefgangbehindert, in Fahrt und mindestens 50 m lang.
   distractors:
     - Es ist manövrierbehindert, in Fahrt und mindestens 50 m lang.

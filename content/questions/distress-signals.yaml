@@ -1,6 +1,6 @@
 - number: 72
   text: Was rechtfertigt ein Notsignal?
-  correct: Leib oder Leben von Menschen ist bedroht, sie brauchen Hilfe.
+  correct: Menschen brauchen Hilfe, weil Leib oder Leben bedroht sind.
   distractors:
     - Das Boot ist manövrierunfähig, auch wenn niemand in Gefahr ist.
     - Ein hoher Sachschaden droht, auch wenn niemand in Gefahr ist.

@@ -9,7 +9,7 @@
 
 - number: 111
   text: Welche Tätigkeit zeigen diese Lichter an?
-  correct: Fischen ohne Schleppnetz, etwa mit Treibnetzen.
+  correct: Fischen ohne Schleppnetz, zum Beispiel mit Treibnetzen.
   distractors:
     - Fischen mit einem Schleppnetz, also Trawlen.
     - Versetzen eines Lotsen auf ein einlaufendes Schiff.
@@ -20,7 +20,7 @@
   text: Was bedeutet dieses Tagsignal?
   correct: Das Fahrzeug fischt, in Fahrt oder vor Anker.
   distractors:
-    - Das Fahrzeug fährt unter Segel und Motor zugleich.
+    - Das Fahrzeug fährt unter Segel und Motor.
     - Das Fahrzeug schleppt einen langen Anhang.
     - Das Fahrzeug ist manövrierunfähig.
   explanation: Zwei schwarze Kegel, Spitze an Spitze, bilden das Stundenglas der Fischer. Es gilt für jede Fangart, in Fahrt ebenso wie vor Anker.

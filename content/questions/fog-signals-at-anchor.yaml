@@ -32,7 +32,7 @@
   correct: 'Ein Ankerlieger warnt: Du kommst ihm gefährlich nahe.'
   distractors:
     - 'Ein Schiff meldet: Seine Maschine läuft rückwärts.'
-    - 'Ein Schiff meldet: Es treibt mit gestoppter Maschine.'
-    - 'Ein Polizeiboot verlangt: Du sollst auf der Stelle anhalten.'
+    - 'Ein Schiff meldet: Es hat gestoppt und treibt.'
+    - 'Ein Polizeiboot verlangt: Du sollst anhalten.'
   explanation: Kurz, lang, kurz ist das Warnsignal eines Ankerliegers. Er kann selbst nicht ausweichen und macht deshalb auf die gefährliche Annäherung aufmerksam.
   soundSignal: [short, long, short]

@@ -13,7 +13,7 @@
   distractors:
     - Ein Maschinenfahrzeug macht Fahrt durchs Wasser.
     - Ein Maschinenfahrzeug liegt in der Nähe vor Anker.
-    - Ein Maschinenfahrzeug schleppt ein anderes Fahrzeug ab.
+    - Ein Maschinenfahrzeug schleppt einen Anhang.
   explanation: Zwei lange Töne gibt ein Maschinenfahrzeug, das zwar in Fahrt ist, aber gestoppt hat und sich nicht mehr durchs Wasser bewegt.
 
 - number: 118

@@ -66,7 +66,7 @@
   correct: Ein grünes unterbrochenes Feuer in Gruppen.
   distractors:
     - Ein rotes unterbrochenes Feuer in Gruppen.
-    - Ein grünes Festfeuer ohne jede Verdunkelung.
+    - Ein grünes Festfeuer ohne Verdunkelung.
     - Ein grünes Blinkfeuer mit langen Blinken.
   explanation: Das Feuer hat die Farbe der Tonne, an Steuerbord also Grün. Als Kennung dienen Blitz, Funkel oder unterbrochenes Feuer in Gruppen.
 

@@ -58,5 +58,5 @@
   distractors:
     - Vom Ende einer Kennung bis zum Beginn der nächsten.
     - Vom Beginn einer Kennung bis zum Ende der nächsten.
-    - Vom Beginn einer Kennung bis zu ihrem letzten Aufleuchten.
+    - Vom Beginn einer Kennung bis zu ihrem Ende.
   explanation: Die Wiederkehr ist ein voller Durchlauf samt Dunkelpause. Sie reicht vom Einsetzen der Taktkennung bis zu dem Moment, in dem dieselbe Folge neu beginnt.

@@ -9,7 +9,7 @@
 
 - number: 21
   text: Vor einer Klappbrücke steht diese Tafel. Was verlangt sie?
-  correct: Hier anhalten, bis die Durchfahrt freigegeben ist.
+  correct: Hier anhalten und warten, bis die Durchfahrt frei ist.
   distractors:
     - Hier einen langen Ton geben und dann weiterfahren.
     - Hier umkehren, weil die Strecke dauernd gesperrt ist.

@@ -3,7 +3,7 @@
   correct: Ab Sonnenuntergang bis Sonnenaufgang, bei verminderter Sicht auch tagsüber.
   distractors:
     - Ab Einbruch der Dunkelheit, außerdem tagsüber bei jedem schlechten Wetter.
-    - Täglich zwischen 18 und 6 Uhr, bei verminderter Sicht auch außerhalb dieser Zeit.
+    - Zwischen 18 und 6 Uhr, bei verminderter Sicht auch tagsüber.
     - Ab Sonnenuntergang bis Sonnenaufgang, tagsüber auch im Nebel nicht.
   explanation: Maßgeblich sind der Sonnenstand und die Sicht, nicht die Uhrzeit oder das eigene Gefühl für Dunkelheit. Im Nebel brennen die Lichter deshalb auch am Tag.
 

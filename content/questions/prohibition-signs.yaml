@@ -12,7 +12,7 @@
   correct: Eine Engstelle, in der sich Fahrzeuge nicht begegnen dürfen.
   distractors:
     - Eine Engstelle, in der sich nur Sportboote begegnen dürfen.
-    - Eine Strecke, auf der wegen Gegenverkehrs niemand überholen darf.
+    - Eine Strecke, auf der Fahrzeuge nicht überholen dürfen.
     - Eine Strecke, auf der Fahrzeuge nicht wenden dürfen.
   explanation: Entgegengesetzte Pfeile stehen für Gegenverkehr. Durchgestrichen bedeuten sie ein Begegnungsverbot, weil die Engstelle nicht genug Platz für zwei bietet.
 

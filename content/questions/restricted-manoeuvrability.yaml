@@ -58,5 +58,5 @@
   distractors:
     - Keine Fahrt durchs Wasser; ich nehme die Seite mit Rot über Rot.
     - Fahrt durchs Wasser; ich nehme die Seite mit Grün über Grün.
-    - Keine Fahrt durchs Wasser; ich bleibe unabhängig von den Lichtern rechts.
+    - Keine Fahrt durchs Wasser; ich folge dem Rechtsfahrgebot.
   explanation: Zwei rote Rundumlichter markieren die Seite mit dem Hindernis, zwei grüne die Passierseite. Weil Topp- und Seitenlichter fehlen, macht der manövrierbehinderte Bagger keine Fahrt durchs Wasser.

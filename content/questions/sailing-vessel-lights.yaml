@@ -13,7 +13,7 @@
   distractors:
     - Einen Kegel, dessen Spitze nach oben zeigt.
     - Zwei Kegel, deren Spitzen sich berühren.
-    - Einen Ball, der frei über dem Vorschiff hängt.
+    - Zwei Bälle, die übereinander hängen.
   explanation: Von Weitem sieht niemand, dass der Motor mitschiebt. Der schwarze Kegel mit der Spitze nach unten zeigt, dass hier die Regeln für Maschinenfahrzeuge gelten.
 
 - number: 12
@@ -30,7 +30,7 @@
   correct: Topplicht, Seitenlichter und Hecklicht wie ein Maschinenfahrzeug.
   distractors:
     - Nur Seitenlichter und Hecklicht wie ein Segelfahrzeug.
-    - Die Dreifarbenlaterne im Masttopp und darunter das weiße Topplicht.
+    - Die Dreifarbenlaterne und darunter das weiße Topplicht.
     - Seitenlichter, Hecklicht und zusätzlich ein rotes Rundumlicht.
   explanation: Wer mit Maschinenkraft fährt, ist ein Maschinenfahrzeug und führt dessen Lichter. Gesetzte Segel ändern daran nichts.
 

@@ -29,8 +29,8 @@
   text: Wozu dient ein Quermarkenfeuer?
   correct: Seine Sektoren zeigen, wo im Fahrwasser der Kurs zu ändern ist.
   distractors:
-    - Seine Sektoren zeigen, wie breit das Fahrwasser voraus ist.
-    - Sein Ober- und Unterfeuer zeigen die Mittellinie des Fahrwassers.
+    - Seine Sektoren zeigen, wie breit das Fahrwasser ist.
+    - Ober- und Unterfeuer zeigen die Mitte des Fahrwassers.
     - Seine Sektoren zeigen, wo du das Fahrwasser queren darfst.
   explanation: Ein Quermarkenfeuer ist ein Sektorenfeuer, das von der Seite über das Fahrwasser scheint. Sein Farbwechsel markiert die Stelle einer Kursänderung.
 
@@ -38,7 +38,7 @@
   text: Querab siehst du ein Quermarkenfeuer. Wann gehst du auf den neuen Kurs?
   correct: Wenn der Ankündigungssektor in den Kursänderungssektor übergeht.
   distractors:
-    - Wenn ich aus dem Dunkeln in den ersten Ankündigungssektor einlaufe.
+    - Wenn ich den Ankündigungssektor gerade erreicht habe.
     - Wenn ich den Kursänderungssektor vollständig durchfahren habe.
     - Wenn sein Oberfeuer genau über dem Unterfeuer steht.
   explanation: Der Ankündigungssektor bereitet dich nur vor. Erst der Farbwechsel zum Kursänderungssektor zeigt, dass du die Biegung erreicht hast.

@@ -32,8 +32,8 @@
   correct: Ich gefährde ein anderes Fahrzeug, oder es gefährdet mich.
   distractors:
     - Ich möchte ein anderes Fahrzeug an Steuerbord überholen.
-    - Ich brauche von einem anderen Fahrzeug dringend Schlepphilfe.
-    - Ich laufe vor einem anderen Fahrzeug in den Hafen ein.
+    - Ich brauche die Hilfe eines anderen Fahrzeugs.
+    - Ich laufe vor einem anderen Fahrzeug ein.
   explanation: Das Signal warnt vor einer Gefährdung zwischen Fahrzeugen. Es gilt in beide Richtungen, gleich von wem die Gefahr ausgeht.
 
 - number: 172
