@@ -28,9 +28,9 @@ export function drawSeascape(timeOfDay: TimeOfDay, height: number, horizonY: num
   );
 }
 
-export function drawClouds(): string {
+function drawClouds(): string {
   const cloud = drawShape(CLOUD_PATH, '#FFF');
-  return `<g opacity=".6">${translateMarkup(cloud, 16, 46)}${translateMarkup(cloud, 312, 68, 0.7)}</g>`;
+  return `<g opacity="0.6">${translateMarkup(cloud, 16, 46)}${translateMarkup(cloud, 312, 68, 0.7)}</g>`;
 }
 
 /** Opaque foreground water. It is drawn last and hides everything below `waterlineY`. */

@@ -78,5 +78,5 @@ export function defineVerticalGradient(id: string, topColour: string, bottomColo
 
 /** Overlay that lights `pathData` from the left, so that a flat shape appears round. */
 export function drawShading(pathData: string): string {
-  return `<linearGradient id="shade"><stop offset="0" stop-color="#FFF" stop-opacity=".02"/><stop offset=".28" stop-color="#FFF" stop-opacity=".22"/><stop offset=".55" stop-color="#888" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".2"/></linearGradient>${drawShape(pathData, 'url(#shade)')}`;
+  return `<linearGradient id="shade"><stop offset="0" stop-color="#FFF" stop-opacity="0.02"/><stop offset="0.28" stop-color="#FFF" stop-opacity="0.22"/><stop offset="0.55" stop-color="#888" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity="0.2"/></linearGradient>${drawShape(pathData, 'url(#shade)')}`;
 }

@@ -1,16 +1,16 @@
 import { LIGHT_PALETTE, PALETTE, type LightColour } from '../palette';
 import { drawStroke } from '../svg';
 
-export interface LightSymbol {
+interface LightSymbol {
   colour: LightColour;
   /** The exam draws an all-round light as a circle and a sector light as a square. */
   isAllRound: boolean;
   isFlashing?: boolean;
 }
 
-export function drawGlow(colour: LightColour, x: number, y: number, radius: number): string {
+function drawGlow(colour: LightColour, x: number, y: number, radius: number): string {
   const hex = LIGHT_PALETTE[colour];
-  return `<radialGradient id="${colour}Glow"><stop offset=".25" stop-color="${hex}" stop-opacity=".5"/><stop offset=".55" stop-color="${hex}" stop-opacity=".13"/><stop offset="1" stop-color="${hex}" stop-opacity="0"/></radialGradient><circle cx="${x}" cy="${y}" r="${radius}" fill="url(#${colour}Glow)"/>`;
+  return `<radialGradient id="${colour}Glow"><stop offset="0.25" stop-color="${hex}" stop-opacity="0.5"/><stop offset="0.55" stop-color="${hex}" stop-opacity="0.13"/><stop offset="1" stop-color="${hex}" stop-opacity="0"/></radialGradient><circle cx="${x}" cy="${y}" r="${radius}" fill="url(#${colour}Glow)"/>`;
 }
 
 function drawRays(colour: LightColour, x: number, y: number, radius: number): string {
@@ -26,7 +26,7 @@ export type PositionedLight = LightSymbol & { x: number; y: number };
 
 /** Draws all glows first, so that no glow tints a neighbouring light. */
 export function drawLights(lights: readonly PositionedLight[], radius: number): string {
-  const glows = lights.map(({ colour, x, y }) => drawGlow(colour, x, y, radius * 2.8));
+  const glows = lights.map(({ colour, x, y }) => drawGlow(colour, x, y, radius * 3.2));
   const symbols = lights.map(({ colour, isAllRound, isFlashing, x, y }) => {
     const fill = LIGHT_PALETTE[colour];
     const side = radius * 1.8;

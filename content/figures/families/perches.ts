@@ -4,7 +4,7 @@ import { drawOutlinedShape, drawShading, drawShape, drawStroke, translateMarkup 
 const TWIG_COLOUR = '#2B2119';
 const POLE_COLOUR = '#C9A878';
 
-export type BroomDirection = 'up' | 'down';
+type BroomDirection = 'up' | 'down';
 
 /** A bundle of twigs tied at the origin. `direction` is where the twigs fan out. */
 export function drawBroom(direction: BroomDirection): string {

@@ -1,6 +1,6 @@
 import { PALETTE, type LightColour, type PaintColour } from '../palette';
 import type { TimeOfDay } from '../scenery';
-import { drawStroke, translateMarkup } from '../svg';
+import { drawShape, drawStroke, translateMarkup } from '../svg';
 import { drawLights } from './lights';
 import { drawShapeStack, SHAPE_SPACING, type ShapeName } from './shapes';
 
@@ -29,8 +29,9 @@ export function drawSignalMast(name: MastSignalName, timeOfDay: TimeOfDay): stri
   const lightSymbols = lights.map((colour, index) => ({ colour, isAllRound: true, x: 0, y: index * SHAPE_SPACING }));
   const signal = timeOfDay === 'day' ? drawShapeStack(shapes, shapeColour) : drawLights(lightSymbols, 9);
   return (
-    drawStroke('M-8 0V-120M-44-102H30M-18 0H2', mastColour, 3.5) +
-    drawStroke(`M${HOIST_X}-102V-18L-8-4`, mastColour, 1) +
+    drawShape('M-50 4Q-40-6-8-6T42 4Z', timeOfDay === 'day' ? PALETTE.land : '#22385A') +
+    drawStroke('M-8-4V-120M-44-102H30', mastColour, 3.5) +
+    drawStroke(`M${HOIST_X}-102V-18L-8-8`, mastColour, 1) +
     translateMarkup(signal, HOIST_X, HOIST_TOP_Y)
   );
 }

@@ -45,11 +45,13 @@ function createJunctionFigure(
 ): QuestionFigure {
   const height = 200;
   const waterlineY = 184;
+  // Chosen for a contrast of at least 4.5 on the float.
+  const fill = marking.bands[0] === 'green' ? PALETTE.black : PALETTE.white;
   const markup =
     translateMarkup(drawBuoy({ body: 'lightBuoy', ...marking }), CENTRE_X, waterlineY, 1.52) +
-    drawText(lettering[0], CENTRE_X, waterlineY - 21, { fill: PALETTE.white }) +
-    drawStroke(`M${CENTRE_X - 20} ${waterlineY - 18}h40`, PALETTE.white, 1) +
-    drawText(lettering[1], CENTRE_X, waterlineY - 5, { fill: PALETTE.white });
+    drawText(lettering[0], CENTRE_X, waterlineY - 21, { fill }) +
+    drawStroke(`M${CENTRE_X - 20} ${waterlineY - 18}h40`, fill, 1) +
+    drawText(lettering[1], CENTRE_X, waterlineY - 5, { fill });
   return {
     svg: createSvg(height, drawWaterScene(height, waterlineY, markup)),
     description: `${appearance}. Aufschrift: ${lettering[0]}, darunter ${lettering[1]}.`,

@@ -26,7 +26,7 @@ function drawChart(height: number, markup: string): string {
 }
 
 function drawIsobar(pathData: string, tint: string): string {
-  return `<path d="${pathData}" fill="${tint}" fill-opacity=".06" stroke="${PALETTE.secondary}" stroke-width="1.2"/>`;
+  return `<path d="${pathData}" fill="${tint}" fill-opacity="0.06" stroke="${PALETTE.secondary}" stroke-width="1.2"/>`;
 }
 
 function drawPressureLabel(hectopascals: number, x: number, y: number): string {
@@ -112,7 +112,7 @@ export function drawWeatherFigures(): QuestionFigures {
     260: {
       svg: drawChart(
         150,
-        drawStroke('M166 20 140 46 196 102M153 59 166 46', PALETTE.ink, 4.5) +
+        drawStroke('M166 20 140 46 196 102M153 59 164 48', PALETTE.ink, 4.5) +
           `<path d="${getCirclePath(208, 114, 17)}" fill="#FFF" stroke="${PALETTE.ink}" stroke-width="4"/>`,
       ),
       description:
