@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { LightConfig } from '@/content/scenarioSchema';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+const FOOTER_BUTTON_SIZE = 52;
+
+type FeedbackPanelProps = {
+  config: LightConfig;
+  selectedIndex: number;
+  isDaylight: boolean;
+  onToggleDaylight(): void;
+  onContinue(): void;
+};
+
+export function FeedbackPanel({
+  config,
+  selectedIndex,
+  isDaylight,
+  onToggleDaylight,
+  onContinue,
+}: FeedbackPanelProps): ReactNode {
+  const isCorrect = selectedIndex === config.correctIndex;
+  const tone = isCorrect ? 'correct' : 'incorrect';
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Card>
+          <Row>
+            <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={tone} />
+            <Text variant="secondaryStrong" color={tone} style={styles.flexible}>
+              {isCorrect ? 'Richtig erkannt' : 'Leider falsch. Richtig ist:'}
+            </Text>
+          </Row>
+          <Text variant="heading" role="heading">
+            {config.vesselType}
+          </Text>
+          <Text variant="answer">{isDaylight ? config.dayRule : config.rule}</Text>
+          {!isCorrect && (
+            <Text variant="secondary" color="textSecondary">
+              Deine Antwort: {config.options[selectedIndex]}
+            </Text>
+          )}
+        </Card>
+      </ScrollView>
+      <Row style={styles.footer}>
+        <IconButton
+          icon={isDaylight ? 'moon' : 'sunny'}
+          label={isDaylight ? 'Bei Nacht ansehen' : 'Bei Tag ansehen'}
+          color="highlight"
+          background="highlightContainer"
+          size={FOOTER_BUTTON_SIZE}
+          onPress={onToggleDaylight}
+        />
+        <IconButton
+          icon="book"
+          label="Im Wiki nachlesen"
+          color="primary"
+          background="primaryContainer"
+          size={FOOTER_BUTTON_SIZE}
+          onPress={() => router.push(`/wiki/${config.wikiId}`)}
+        />
+        <Button label="Weiter" onPress={onContinue} style={styles.flexible} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AnswerOption } from '@/ui/AnswerOption';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+import type { Task } from '../round';
+
+type OptionsPanelProps = { task: Task; onSelect(optionIndex: number): void };
+
+export function OptionsPanel({ task, onSelect }: OptionsPanelProps): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+        Was siehst du?
+      </Text>
+      {task.optionOrder.map((optionIndex, displayIndex) => (
+        <AnswerOption
+          key={optionIndex}
+          displayIndex={displayIndex}
+          text={task.config.options[optionIndex]}
+          state="idle"
+          onPress={() => onSelect(optionIndex)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import { partition } from 'es-toolkit';
+import { router } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { LightScenario } from '@/content/scenarioSchema';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListGroup, SectionTitle } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { closeScreen } from '@/ui/navigation';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { ConfigThumbnail } from './ConfigThumbnail';
+
+type RoundSummaryProps = { scenario: LightScenario; missedIds: string[]; onRestart(): void };
+
+export function RoundSummary({ scenario, missedIds, onRestart }: RoundSummaryProps): ReactNode {
+  const { title, configurations } = scenario;
+  const [missedConfigs, firstTryConfigs] = partition(configurations, ({ id }) => missedIds.includes(id));
+  const sections = [
+    { title: 'Schau noch mal hin', configs: missedConfigs },
+    { title: 'Auf Anhieb erkannt', configs: firstTryConfigs },
+  ].filter(({ configs }) => configs.length > 0);
+  return (
+    <Screen
+      header={<ScreenHeader dismiss="close" title={title} />}
+      footer={
+        <Row>
+          <Button label="Noch einmal" variant="secondary" onPress={onRestart} style={styles.button} />
+          <Button label="Fertig" onPress={closeScreen} style={styles.button} />
+        </Row>
+      }
+    >
+      <EmptyState
+        icon="checkmark-circle"
+        tone="correct"
+        title="Alle Lichter erkannt"
+        message={`${firstTryConfigs.length} von ${configurations.length} beim ersten Versuch`}
+      />
+      {sections.map((section) => (
+        <Fragment key={section.title}>
+          <SectionTitle>{section.title}</SectionTitle>
+          <ListGroup>
+            {section.configs.map((config) => (
+              <ListRow
+                key={config.id}
+                title={config.vesselType}
+                label={`${config.vesselType}, im Wiki nachlesen`}
+                leading={<ConfigThumbnail config={config} />}
+                onPress={() => router.push(`/wiki/${config.wikiId}`)}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,86 @@
+import { clamp, meanBy, minBy, range, sumBy } from 'es-toolkit';
+import type { ScreenPoint, Viewport } from './camera';
+
+type Rectangle = { x: number; y: number; width: number; height: number };
+
+export type LabelRequest = { lines: string[]; points: ScreenPoint[] };
+export type PlacedLabel = LabelRequest & Rectangle;
+
+export const LABEL_FONT_SIZE = 12;
+export const LABEL_LINE_HEIGHT = 14;
+/** Upper estimate for Inter SemiBold, so that labels can be placed without measuring text. */
+const CHARACTER_WIDTH = 6.6;
+const LABEL_PADDING = { x: 7, y: 3 };
+const EDGE_MARGIN = 4;
+const LIGHT_CLEARANCE = 9;
+const CANDIDATE_GAPS = [12, 24, 40, 60, 85];
+const CANDIDATE_DIRECTION_COUNT = 16;
+/** Costs in points of leader line: per square point of overlap, and per light that a leader line passes over. */
+const OVERLAP_COST = 50;
+const CROSSING_COST = 60;
+
+function getOverlapArea(first: Rectangle, second: Rectangle): number {
+  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  return Math.max(0, width) * Math.max(0, height);
+}
+
+function expandRectangle({ x, y, width, height }: Rectangle, margin: number): Rectangle {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+function getDistance(first: ScreenPoint, second: ScreenPoint): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** Where the leader line from the light at `point` meets `label`. */
+export function getLeaderEnd(label: Rectangle, point: ScreenPoint): ScreenPoint {
+  return {
+    x: clamp(point.x, label.x, label.x + label.width),
+    y: clamp(point.y, label.y + label.height / 4, label.y + (label.height * 3) / 4),
+  };
+}
+
+function getCandidates({ lines, points }: LabelRequest, viewport: Viewport): Rectangle[] {
+  const width = Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH + 2 * LABEL_PADDING.x;
+  const height = lines.length * LABEL_LINE_HEIGHT + 2 * LABEL_PADDING.y;
+  const centerY = meanBy(points, (point) => point.y);
+  return CANDIDATE_GAPS.flatMap((gap) =>
+    range(CANDIDATE_DIRECTION_COUNT).map((index) => {
+      const angle = (2 * Math.PI * index) / CANDIDATE_DIRECTION_COUNT;
+      const x = points[0].x + Math.cos(angle) * (gap + width / 2) - width / 2;
+      const y = centerY + Math.sin(angle) * (gap + height / 2) - height / 2;
+      return {
+        x: clamp(x, EDGE_MARGIN, viewport.width - width - EDGE_MARGIN),
+        y: clamp(y, viewport.top, viewport.top + viewport.height - height),
+        width,
+        height,
+      };
+    }),
+  );
+}
+
+function getLeaderCost(candidate: Rectangle, point: ScreenPoint, lightPoints: ScreenPoint[]): number {
+  const end = getLeaderEnd(candidate, point);
+  const length = getDistance(point, end);
+  // A light is on the line if the detour through it adds almost no length.
+  const crossedLights = lightPoints.filter(
+    (other) => other !== point && getDistance(point, other) + getDistance(other, end) - length < 3,
+  );
+  return length + CROSSING_COST * crossedLights.length;
+}
+
+/** Places each label inside `viewport`, near its lights and clear of all lights and of the labels before it. */
+export function placeLabels(requests: LabelRequest[], viewport: Viewport): PlacedLabel[] {
+  const lightPoints = requests.flatMap((request) => request.points);
+  const obstacles = lightPoints.map((point) => expandRectangle({ ...point, width: 0, height: 0 }, LIGHT_CLEARANCE));
+  return requests.map((request) => {
+    const candidates = getCandidates(request, viewport);
+    const getCost = (candidate: Rectangle): number =>
+      OVERLAP_COST * sumBy(obstacles, (obstacle) => getOverlapArea(candidate, obstacle)) +
+      meanBy(request.points, (point) => getLeaderCost(candidate, point, lightPoints));
+    const rectangle = minBy(candidates, getCost) ?? candidates[0];
+    obstacles.push(expandRectangle(rectangle, 2));
+    return { ...request, ...rectangle };
+  });
+}
