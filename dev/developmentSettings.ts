@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { proxy, subscribe } from 'valtio';
+
+const STORAGE_KEY = 'seeklar-dev.settings';
+
+/** The state of the stand-ins. The control panel changes it, and it survives a reload. */
+export const developmentSettings = proxy({
+  clockOffsetMs: 0,
+  isOffline: false,
+  failsWrites: false,
+});
+
+export async function loadDevelopmentSettings(): Promise<void> {
+  Object.assign(developmentSettings, JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}'));
+  subscribe(developmentSettings, () => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(developmentSettings)));
+}

@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { StorageNotice } from '@/bootstrap/StorageNotice';
+import { usePreferences } from '@/preferences/hooks/usePreferences';
+import { useColors } from '@/ui/theme';
+
+export { RenderErrorScreen as ErrorBoundary } from '@/bootstrap/RenderErrorScreen';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const { hasCompletedOnboarding } = usePreferences();
+  const colors = useColors();
+  return (
+    <StorageNotice>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+        <Stack.Protected guard={hasCompletedOnboarding}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="practice" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasCompletedOnboarding}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </StorageNotice>
+  );
+}

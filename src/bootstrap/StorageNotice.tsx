@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissCorruptRecordNotice, useStorageStatus } from '@/storage/storageStatus';
+import { IconButton } from '@/ui/IconButton';
+import { Notice } from '@/ui/Notice';
+import { spacing } from '@/ui/tokens';
+
+/** Shows storage problems above `children` without covering them. */
+export function StorageNotice({ children }: { children: ReactNode }): ReactNode {
+  const { hasWriteError, hasCorruptRecord } = useStorageStatus();
+  const insets = useSafeAreaInsets();
+  const isVisible = hasWriteError || hasCorruptRecord;
+  return (
+    <>
+      {isVisible && (
+        <View role="alert" style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
+          {hasWriteError ? (
+            <Notice
+              icon="warning"
+              tone="incorrect"
+              title="Speichern fehlgeschlagen"
+              message="Wir versuchen es weiter. Schaffe Speicherplatz, bevor du die App beendest."
+            />
+          ) : (
+            <Notice
+              icon="warning"
+              tone="highlight"
+              title="Gespeicherte Daten waren beschädigt"
+              message="Ein Teil ließ sich nicht lesen. Eine Kopie davon bleibt auf dem Gerät."
+              trailing={<IconButton icon="close" label="Hinweis schließen" onPress={dismissCorruptRecordNotice} />}
+            />
+          )}
+        </View>
+      )}
+      <SafeAreaInsetsContext value={isVisible ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ container: { paddingHorizontal: spacing.lg } });

@@ -1,0 +1,7 @@
+import { preferencesStore } from '@/preferences/hooks/usePreferences';
+import { entitlementStore } from '@/premium/hooks/useEntitlement';
+import { progressStore } from '@/progress/hooks/useProgress';
+import type { PersistentStore } from '@/storage/persistentStore';
+
+/** Every store that is read at launch and written on change. */
+export const PERSISTENT_STORES: PersistentStore[] = [preferencesStore, progressStore, entitlementStore];

@@ -1,0 +1,21 @@
+import { setContent } from '@/content/hooks/useContent';
+import { startConnectivityTracking } from '@/services/connectivity';
+import { startTimeTracking } from '@/services/currentTime';
+import type { Services } from '@/services/services';
+import { hydrateStores } from '@/storage/hydrateStores';
+import { startWriteQueue } from '@/storage/writeQueue';
+
+import { PERSISTENT_STORES } from './persistentStores';
+
+/** Loads stored state and content, then attaches listeners. Resolves to a function that detaches them. */
+export async function startApplication(services: Services): Promise<() => void> {
+  await hydrateStores(services.storage, PERSISTENT_STORES, services.clock.getCurrentTime());
+  setContent(services.loadBundledContent());
+
+  const stopFunctions = [
+    startWriteQueue(services.storage, PERSISTENT_STORES),
+    startTimeTracking(services),
+    startConnectivityTracking(services),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '@/services/connectivity';
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { TabHeader } from '@/ui/ScreenHeader';
+import { Text } from '@/ui/Text';
+import { defineStyles } from '@/ui/theme';
+import { radius, spacing } from '@/ui/tokens';
+
+import { DailyGoalHero } from './DailyGoalHero';
+import { HomeTiles } from './HomeTiles';
+
+function OfflineBadge(): ReactNode {
+  const styles = useStyles();
+  if (useIsOnline()) return null;
+  return (
+    <Row style={styles.offlineBadge}>
+      <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
+      <Text variant="secondaryStrong" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        Offline
+      </Text>
+    </Row>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen
+      presentation="tab"
+      header={
+        <TabHeader
+          title="Moin!"
+          trailing={
+            <>
+              <OfflineBadge />
+              <IconButton icon="settings-outline" label="Einstellungen" onPress={() => router.navigate('/settings')} />
+            </>
+          }
+        />
+      }
+    >
+      <DailyGoalHero />
+      <HomeTiles />
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  offlineBadge: {
+    backgroundColor: colors.track,
+    borderRadius: radius.pill,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    columnGap: spacing.xs,
+  },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Question } from '@/content/schema';
+import { formatLevel } from '@/progress/components/LevelDot';
+import { openArticle, openSimulator } from '@/questions/questionLinks';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import type { SessionAnswer } from '../session';
+
+/** With large text the explanation scrolls, so the answers stay visible. */
+const MAX_EXPLANATION_HEIGHT_FRACTION = 0.24;
+
+type FeedbackFooterProps = { question: Question; answer: SessionAnswer; onNext: () => void };
+
+function formatLevelChange({ levelBefore, levelAfter }: SessionAnswer): string {
+  if (levelBefore === levelAfter) return `Bleibt auf ${formatLevel(levelAfter)}`;
+  return `${formatLevel(levelBefore)} → ${levelBefore === 0 ? formatLevel(levelAfter) : levelAfter}`;
+}
+
+export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps): ReactNode {
+  const { scenarioId } = question;
+  const isCorrect = answer.selectedIndex === question.correctIndex;
+  const maxHeight = useWindowDimensions().height * MAX_EXPLANATION_HEIGHT_FRACTION;
+  return (
+    <>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.explanation}>
+        <Row isSpread>
+          <Text variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
+            {isCorrect ? 'Richtig' : 'Leider falsch'}
+          </Text>
+          <Text variant="secondary" color="textSecondary" isTabular>
+            {formatLevelChange(answer)}
+          </Text>
+        </Row>
+        <Text variant="secondary">{question.explanation}</Text>
+      </ScrollView>
+      <Row style={styles.actions}>
+        <Button label="Wiki" icon="book-outline" variant="secondary" onPress={() => openArticle(question.wikiId)} />
+        {scenarioId !== undefined && (
+          <IconButton
+            label="Lichter-Simulator"
+            icon="moon"
+            color="primary"
+            background="primaryContainer"
+            size={52}
+            onPress={() => openSimulator(scenarioId, question.lightConfigId)}
+          />
+        )}
+        <Button label="Weiter" style={styles.next} onPress={onNext} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { gap: spacing.xs },
+  actions: { flexWrap: 'wrap', rowGap: spacing.sm },
+  next: { flexGrow: 1 },
+});

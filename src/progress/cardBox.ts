@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+export const SECURE_LEVEL = 3;
+const STREAK_TO_LEAVE_WRONG_LIST = 2;
+
+export const cardSchema = z.object({
+  /** 0 means never answered. */
+  level: z.int().min(0).max(SECURE_LEVEL),
+  correctStreak: z.int().nonnegative(),
+  wrongCount: z.int().nonnegative(),
+  lastAnsweredAt: z.iso.datetime().nullable(),
+  inWrongList: z.boolean(),
+  bookmarked: z.boolean(),
+});
+
+export type CardState = z.infer<typeof cardSchema>;
+
+/** Card states by question id. A question without an entry is new. */
+export type Cards = Record<string, CardState>;
+
+export const NEW_CARD: CardState = {
+  level: 0,
+  correctStreak: 0,
+  wrongCount: 0,
+  lastAnsweredAt: null,
+  inWrongList: false,
+  bookmarked: false,
+};
+
+export function getCard(cards: Cards, questionId: string): CardState {
+  return cards[questionId] ?? NEW_CARD;
+}
+
+export function applyAnswerToCard(card: CardState, isCorrect: boolean, now: Date): CardState {
+  const lastAnsweredAt = now.toISOString();
+  if (!isCorrect) {
+    const level = Math.max(card.level - 1, 1);
+    return { ...card, level, correctStreak: 0, wrongCount: card.wrongCount + 1, inWrongList: true, lastAnsweredAt };
+  }
+  const correctStreak = card.correctStreak + 1;
+  return {
+    ...card,
+    level: Math.min(card.level + 1, SECURE_LEVEL),
+    correctStreak,
+    inWrongList: card.inWrongList && correctStreak < STREAK_TO_LEAVE_WRONG_LIST,
+    lastAnsweredAt,
+  };
+}

@@ -1,0 +1,44 @@
+import { lightFormat, subDays } from 'date-fns';
+import { z } from 'zod';
+
+export const dailyLogSchema = z.object({
+  /** Practice and exam answers. Counts toward the daily goal. */
+  answeredCount: z.int().nonnegative(),
+  /** Practice answers without premium. Counts toward the free quota. */
+  freeAnsweredCount: z.int().nonnegative(),
+});
+
+export type DailyLog = z.infer<typeof dailyLogSchema>;
+
+/** Logs by day key. */
+export type DailyLogs = Record<string, DailyLog>;
+
+const EMPTY_LOG: DailyLog = { answeredCount: 0, freeAnsweredCount: 0 };
+
+/** The local calendar day as YYYY-MM-DD. */
+export function formatDayKey(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+export function getDailyLog(dailyLogs: DailyLogs, date: Date): DailyLog {
+  return dailyLogs[formatDayKey(date)] ?? EMPTY_LOG;
+}
+
+export function incrementDailyLog(dailyLogs: DailyLogs, date: Date, increment: DailyLog): DailyLogs {
+  const log = getDailyLog(dailyLogs, date);
+  return {
+    ...dailyLogs,
+    [formatDayKey(date)]: {
+      answeredCount: log.answeredCount + increment.answeredCount,
+      freeAnsweredCount: log.freeAnsweredCount + increment.freeAnsweredCount,
+    },
+  };
+}
+
+/** Consecutive days with an answer. The streak up to yesterday holds until today ends. */
+export function countStreakDays(dailyLogs: DailyLogs, now: Date): number {
+  const lastDay = getDailyLog(dailyLogs, now).answeredCount > 0 ? now : subDays(now, 1);
+  let dayCount = 0;
+  while (getDailyLog(dailyLogs, subDays(lastDay, dayCount)).answeredCount > 0) dayCount++;
+  return dayCount;
+}

@@ -1,0 +1,9 @@
+import { range } from 'es-toolkit';
+
+import { ANSWER_COUNT } from '@/content/schema';
+import { shuffleItems } from '@/services/random';
+
+/** Catalogue answer indices in display order. The catalogue lists the correct answer first. */
+export function createAnswerOrder(getRandomNumber: () => number): number[] {
+  return shuffleItems(range(ANSWER_COUNT), getRandomNumber);
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { type ColorRole, MIN_TOUCH_SIZE, radius, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  secondary: { background: 'primaryContainer', foreground: 'primary' },
+  destructive: { background: 'incorrectContainer', foreground: 'incorrect' },
+  onBrand: { background: 'onBrand', foreground: 'brandStart' },
+  plain: { background: undefined, foreground: 'primary' },
+} satisfies Record<string, { background: ColorRole | undefined; foreground: ColorRole }>;
+
+export type ButtonAction = { label: string; onPress: () => void };
+
+type ButtonProps = ButtonAction & {
+  variant?: keyof typeof VARIANT_COLORS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores taps. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const { background, foreground } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        background && { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      <Text variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={foreground} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    borderRadius: radius.pill,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  compact: { minHeight: MIN_TOUCH_SIZE },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { Text } from './Text';
+
+type ConfirmDialogProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+/** Visible while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Abbrechen',
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <BottomSheet title={title} onClose={onCancel}>
+      <Text color="textSecondary">{message}</Text>
+      <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
+      <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonAction } from './Button';
+import { IconBadge, type IconName } from './Icon';
+import { Text } from './Text';
+import { spacing, type Tone } from './tokens';
+
+type EmptyStateProps = { icon: IconName; tone?: Tone; title: string; message: string; action?: ButtonAction };
+
+/** An empty, locked or failed state: an icon, one sentence and one action. */
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <IconBadge name={icon} tone={tone} size={80} isRound />
+      <Text variant="heading" role="heading" isCentered style={styles.spaced}>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} style={[styles.spaced, styles.action]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+  },
+  spaced: { marginTop: spacing.md, maxWidth: '100%' },
+  message: { maxWidth: '100%' },
+  action: { paddingHorizontal: spacing.xl },
+});

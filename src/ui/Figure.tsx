@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { BottomSheet } from './BottomSheet';
+import { Text } from './Text';
+import { radius, spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { VectorImage } from './VectorImage';
+
+const ENLARGEMENT_FACTOR = 1.8;
+
+type FigureProps = { svg: string; description: string };
+
+function EnlargedFigure({ svg, description, onClose }: FigureProps & { onClose: () => void }): ReactNode {
+  const viewportWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const imageWidth = viewportWidth * ENLARGEMENT_FACTOR;
+  return (
+    <BottomSheet title="Abbildung" onClose={onClose}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        ref={(scrollView) => scrollView?.scrollTo({ x: (imageWidth - viewportWidth) / 2, animated: false })}
+        contentOffset={{ x: (imageWidth - viewportWidth) / 2, y: 0 }}
+        style={styles.image}
+      >
+        <VectorImage svg={svg} style={{ width: imageWidth }} />
+      </ScrollView>
+      <Text variant="secondary" color="textSecondary">
+        {description}
+      </Text>
+    </BottomSheet>
+  );
+}
+
+/** A question figure or wiki diagram. A tap enlarges it. */
+export function Figure({ svg, description }: FigureProps): ReactNode {
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  return (
+    <>
+      <Touchable
+        label={`Abbildung: ${description}`}
+        accessibilityHint="Vergrößert die Abbildung"
+        onPress={() => setIsEnlarged(true)}
+      >
+        <VectorImage svg={svg} style={styles.image} />
+      </Touchable>
+      {isEnlarged && <EnlargedFigure svg={svg} description={description} onClose={() => setIsEnlarged(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ image: { borderRadius: radius.card } });

@@ -1,0 +1,40 @@
+import { type ReactNode, useId } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { acceptTap } from './doubleTap';
+
+type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
+
+/** The base of every control: role, label, pressed state and protection against double taps. */
+export function Touchable({ label, onPress, style, role = 'button', ...props }: TouchableProps): ReactNode {
+  const controlId = useId();
+
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    if (acceptTap({ controlId, timeMs: Date.now(), x: nativeEvent.pageX, y: nativeEvent.pageY })) onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}

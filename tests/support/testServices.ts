@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import { loadBundledContent } from '@/content/bundledContent';
+
+import { createSeededRandom } from '../../dev/seededRandom';
+import { createMemoryStorage } from './memoryStorage';
+
+const START_TIME = '2027-03-10T10:00:00+01:00';
+
+/** Starts at START_TIME and runs with Jest's fake timers. */
+function createTestClock() {
+  let offsetMs = Date.parse(START_TIME) - Date.now();
+  return {
+    getCurrentTime: () => new Date(Date.now() + offsetMs),
+    setTime(time) {
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
+  };
+}
+
+function createTestNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+export function createTestServices(overrides = {}) {
+  const clock = createTestClock();
+  return {
+    storage: createMemoryStorage(),
+    clock,
+    network: createTestNetwork(),
+    appearance: { applyTheme: jest.fn() },
+    loadBundledContent,
+    getRandomNumber: createSeededRandom(7),
+    createUuid: randomUUID,
+    ...overrides,
+  };
+}
