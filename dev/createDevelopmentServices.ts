@@ -1,13 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { subscribeKey } from 'valtio/utils';
 
 import { loadBundledContent } from '@/content/bundledContent';
+import { createHttpBackend } from '@/services/backend';
+import { createDeviceContentFiles } from '@/services/contentFiles';
 import { createDeviceNetwork } from '@/services/deviceNetwork';
 import type { Network, Services } from '@/services/services';
 import type { KeyValueStorage } from '@/storage/record';
 
+import { getFakeBackendUrl } from './backend/fakeBackendUrl';
+import { createPreviewContentFiles } from './backend/previewContentFiles';
 import { developmentSettings } from './developmentSettings';
 
 /** Offline if the device is offline or the control panel says so. */
@@ -45,6 +49,8 @@ export function createDevelopmentServices(): Services {
     storage: switchableStorage,
     clock,
     network: createSwitchableNetwork(),
+    backend: createHttpBackend(getFakeBackendUrl()),
+    contentFiles: Platform.OS === 'web' ? createPreviewContentFiles() : createDeviceContentFiles(),
     // The browser preview has no Appearance.setColorScheme.
     appearance: { applyTheme: (theme) => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme) },
     loadBundledContent,

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { COLORS_BY_SCHEME, radius, spacing } from '@/ui/tokens';
 
+import { BackendSection } from '../backend/BackendSection';
 import { DeviceSections } from './DeviceSections';
 
 /** Drives the stand-ins. Collapsed, it is a handle inside the screens' right gutter. */
@@ -25,6 +26,7 @@ export function ControlPanel({ services }: { services: Services }): ReactNode {
     <View style={styles.panel}>
       <ScrollView contentContainerStyle={styles.sections}>
         <DeviceSections services={services} />
+        <BackendSection />
       </ScrollView>
       <Button label="Close control panel" onPress={() => setIsOpen(false)} />
     </View>

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers';
 
 import { parseConfig } from './config';
 import { createLogger } from './logger';

@@ -18,6 +18,7 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="practice" />
+          <Stack.Screen name="feedback" options={{ presentation: 'modal' }} />
         </Stack.Protected>
         <Stack.Protected guard={!hasCompletedOnboarding}>
           <Stack.Screen name="onboarding" />

@@ -1,7 +1,17 @@
+import { contentUpdateStore } from '@/content/updates/hooks/useContentUpdate';
+import { feedbackDraftsStore } from '@/feedback/hooks/useFeedbackDrafts';
+import { feedbackInputStore } from '@/feedback/hooks/useFeedbackInput';
 import { preferencesStore } from '@/preferences/hooks/usePreferences';
 import { entitlementStore } from '@/premium/hooks/useEntitlement';
 import { progressStore } from '@/progress/hooks/useProgress';
 import type { PersistentStore } from '@/storage/persistentStore';
 
 /** Every store that is read at launch and written on change. */
-export const PERSISTENT_STORES: PersistentStore[] = [preferencesStore, progressStore, entitlementStore];
+export const PERSISTENT_STORES: PersistentStore[] = [
+  preferencesStore,
+  progressStore,
+  entitlementStore,
+  contentUpdateStore,
+  feedbackDraftsStore,
+  feedbackInputStore,
+];

@@ -1,4 +1,5 @@
-import { setContent } from '@/content/hooks/useContent';
+import { loadContent, startContentUpdates } from '@/content/updates/contentUpdates';
+import { startFeedbackDelivery } from '@/feedback/delivery';
 import { startConnectivityTracking } from '@/services/connectivity';
 import { startTimeTracking } from '@/services/currentTime';
 import type { Services } from '@/services/services';
@@ -10,12 +11,14 @@ import { PERSISTENT_STORES } from './persistentStores';
 /** Loads stored state and content, then attaches listeners. Resolves to a function that detaches them. */
 export async function startApplication(services: Services): Promise<() => void> {
   await hydrateStores(services.storage, PERSISTENT_STORES, services.clock.getCurrentTime());
-  setContent(services.loadBundledContent());
+  await loadContent(services);
 
   const stopFunctions = [
     startWriteQueue(services.storage, PERSISTENT_STORES),
     startTimeTracking(services),
     startConnectivityTracking(services),
+    startContentUpdates(services),
+    startFeedbackDelivery(services),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

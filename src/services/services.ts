@@ -1,6 +1,9 @@
 import type { ContentBundle } from '@/content/schema';
 import type { KeyValueStorage } from '@/storage/record';
 
+import type { Backend } from './backend';
+import type { ContentFiles } from './contentFiles';
+
 export type Clock = { getCurrentTime(): Date };
 
 export type Network = {
@@ -18,6 +21,8 @@ export type Services = {
   storage: KeyValueStorage;
   clock: Clock;
   network: Network;
+  backend: Backend;
+  contentFiles: ContentFiles;
   appearance: SystemAppearance;
   /** The content that ships with the app. */
   loadBundledContent(): ContentBundle;

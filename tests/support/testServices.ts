@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { loadBundledContent } from '@/content/bundledContent';
 
 import { createSeededRandom } from '../../dev/seededRandom';
+import { createMemoryContentFiles } from '../content/updates/support/memoryContentFiles';
+import { createMockBackend } from '../feedback/support/mockBackend';
 import { createMemoryStorage } from './memoryStorage';
 
 const START_TIME = '2027-03-10T10:00:00+01:00';
@@ -40,6 +42,8 @@ export function createTestServices(overrides = {}) {
     storage: createMemoryStorage(),
     clock,
     network: createTestNetwork(),
+    backend: createMockBackend(),
+    contentFiles: createMemoryContentFiles(),
     appearance: { applyTheme: jest.fn() },
     loadBundledContent,
     getRandomNumber: createSeededRandom(7),

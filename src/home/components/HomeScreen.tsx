@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ContentUpdateBanner } from '@/content/updates/components/ContentUpdateBanner';
 import { useIsOnline } from '@/services/connectivity';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       <DailyGoalHero />
+      <ContentUpdateBanner />
       <HomeTiles />
     </Screen>
   );
