@@ -18,6 +18,11 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="practice" />
+          <Stack.Screen name="chartwork/index" />
+          <Stack.Screen name="chartwork/drill/[kind]" />
+          {/* The back swipe would compete with panning the chart. */}
+          <Stack.Screen name="chartwork/task" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="chartwork/review/[partNumber]" options={{ gestureEnabled: false }} />
           <Stack.Screen name="feedback" options={{ presentation: 'modal' }} />
         </Stack.Protected>
         <Stack.Protected guard={!hasCompletedOnboarding}>

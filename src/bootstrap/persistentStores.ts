@@ -1,3 +1,4 @@
+import { chartworkStore } from '@/chartwork/hooks/useChartwork';
 import { contentUpdateStore } from '@/content/updates/hooks/useContentUpdate';
 import { feedbackDraftsStore } from '@/feedback/hooks/useFeedbackDrafts';
 import { feedbackInputStore } from '@/feedback/hooks/useFeedbackInput';
@@ -14,4 +15,5 @@ export const PERSISTENT_STORES: PersistentStore[] = [
   contentUpdateStore,
   feedbackDraftsStore,
   feedbackInputStore,
+  chartworkStore,
 ];

@@ -1,0 +1,1 @@
+export { ChartworkScreen as default } from '@/chartwork/components/ChartworkScreen';

@@ -1,0 +1,84 @@
+import { CHART_HEIGHT, CHART_WIDTH, type Point } from './projection';
+
+/** `x` and `y` are the chart point at the centre of the viewport; `scale` is screen points per chart unit. */
+export type Camera = Point & { scale: number };
+export type Size = { width: number; height: number };
+/** In chart units. */
+export type Region = Point & Size;
+
+export const MIN_SCALE = 0.35;
+export const MAX_SCALE = 5;
+/** Light characteristics, all soundings and the tenths of both border scales show from this scale. */
+export const DETAIL_SCALE = 1;
+/** Screen points that are rendered beyond each edge of the viewport, for a pan to reveal. */
+const OVERSCAN = 140;
+
+const SINGLE_POINT_SCALE = 1.7;
+const MAX_FIT_SCALE = 2.2;
+/** Leaves room for the border scales, the tools and the labels of the framed objects. */
+const FIT_PADDING = { width: 170, height: 150 };
+
+function clampValue(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+function clampCamera({ x, y, scale }: Camera): Camera {
+  'worklet';
+  return { x: clampValue(x, 0, CHART_WIDTH), y: clampValue(y, 0, CHART_HEIGHT), scale };
+}
+
+/** Moves the chart by `change` screen points. */
+export function panCamera({ x, y, scale }: Camera, change: Point): Camera {
+  'worklet';
+  return clampCamera({ x: x - change.x / scale, y: y - change.y / scale, scale });
+}
+
+/** `offset` is in screen points from the centre of the viewport. */
+export function getChartPoint({ x, y, scale }: Camera, offset: Point): Point {
+  'worklet';
+  return { x: x + offset.x / scale, y: y + offset.y / scale };
+}
+
+/** Keeps the chart point at `focalOffset` from the centre of the viewport stationary. */
+export function zoomCamera(camera: Camera, factor: number, focalOffset: Point): Camera {
+  'worklet';
+  const scale = clampValue(camera.scale * factor, MIN_SCALE, MAX_SCALE);
+  const focalPoint = getChartPoint(camera, focalOffset);
+  return clampCamera({ x: focalPoint.x - focalOffset.x / scale, y: focalPoint.y - focalOffset.y / scale, scale });
+}
+
+/** True if a picture rendered for `renderedCamera` is about to look blurred or incomplete under `camera`. */
+export function isRenderStale(camera: Camera, renderedCamera: Camera): boolean {
+  'worklet';
+  const zoomRatio = camera.scale / renderedCamera.scale;
+  const drift = Math.hypot(camera.x - renderedCamera.x, camera.y - renderedCamera.y) * camera.scale;
+  return zoomRatio > 1.25 || zoomRatio < 0.8 || drift > OVERSCAN / 2;
+}
+
+function getFitScale(extent: number, viewportExtent: number, padding: number): number {
+  return Math.max(viewportExtent - padding, viewportExtent / 2) / Math.max(extent, 1);
+}
+
+export function fitCamera(points: Point[], viewport: Size): Camera {
+  const [xValues, yValues] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
+  const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
+  const fitScale = Math.min(
+    getFitScale(right - left, viewport.width, FIT_PADDING.width),
+    getFitScale(bottom - top, viewport.height, FIT_PADDING.height),
+  );
+  const isSinglePoint = left === right && top === bottom;
+  const scale = isSinglePoint ? SINGLE_POINT_SCALE : clampValue(fitScale, MIN_SCALE, MAX_FIT_SCALE);
+  return { x: (left + right) / 2, y: (top + bottom) / 2, scale };
+}
+
+export function getRenderedRegion({ x, y, scale }: Camera, viewport: Size): Region {
+  const width = (viewport.width + 2 * OVERSCAN) / scale;
+  const height = (viewport.height + 2 * OVERSCAN) / scale;
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
+
+export function isInsideRegion(point: Point, { x, y, width, height }: Region): boolean {
+  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
+}

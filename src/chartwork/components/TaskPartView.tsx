@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+
+import type { ButtonAction } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+
+import { recordPartResults, setAnnotations, setInputs } from '../hooks/useChartwork';
+import { useChartTools } from '../hooks/useChartTools';
+import { type Attempt, getRevealedDrawings, getSolutionPositions, PART_COUNT } from '../tasks/attempt';
+import { createTask } from '../tasks/createTask';
+import { ChartView } from './chart/ChartView';
+import { PartSheet } from './PartSheet';
+import { ProgressHeader } from './ProgressHeader';
+import { AnswerForm } from './question/AnswerForm';
+import { WorkedSolution } from './question/WorkedSolution';
+
+type TaskPartViewProps = { attempt: Attempt; partIndex: number; nextAction: ButtonAction };
+
+/** One part of a task on the chart: its form until it is graded, then its worked solution. */
+export function TaskPartView({ attempt, partIndex, nextAction }: TaskPartViewProps): ReactNode {
+  const task = createTask(attempt.seed);
+  const part = task.parts[partIndex];
+  const results = attempt.results.at(partIndex);
+  const drawings = getRevealedDrawings(task, results ? partIndex + 1 : partIndex);
+  const tools = useChartTools(attempt.annotations, getSolutionPositions(drawings), setAnnotations);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ProgressHeader currentIndex={partIndex} totalCount={PART_COUNT} results={attempt.results} />}
+    >
+      <ChartView
+        focus={{ id: `${partIndex}-${results ? 'graded' : 'open'}`, positions: part.focus }}
+        highlights={part.highlights}
+        drawings={drawings}
+        tools={tools}
+      />
+      <PartSheet
+        title={part.title}
+        summary={part.prompt}
+        isCollapsed={isCollapsed}
+        onToggle={() => setIsCollapsed(!isCollapsed)}
+      >
+        {results ? (
+          <WorkedSolution
+            question={part}
+            results={results}
+            nextAction={{
+              label: nextAction.label,
+              onPress: () => {
+                tools.clearSelection();
+                nextAction.onPress();
+              },
+            }}
+          />
+        ) : (
+          <AnswerForm
+            question={part}
+            inputs={attempt.inputs}
+            selectedAnnotation={tools.selectedAnnotation}
+            onInputsChange={setInputs}
+            onGraded={(partResults) => {
+              tools.clearSelection();
+              recordPartResults(partResults);
+            }}
+          />
+        )}
+      </PartSheet>
+    </Screen>
+  );
+}

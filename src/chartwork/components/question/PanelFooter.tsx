@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonAction } from '@/ui/Button';
+import type { IconName } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { spacing } from '@/ui/tokens';
+
+type PanelFooterProps = { secondary: ButtonAction & { icon?: IconName }; primary: ButtonAction };
+
+export function PanelFooter({ secondary, primary }: PanelFooterProps): ReactNode {
+  return (
+    <Row style={styles.footer}>
+      <Button {...secondary} variant="secondary" style={styles.secondary} />
+      <Button {...primary} style={styles.primary} />
+    </Row>
+  );
+}
+
+export const panelStyles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.md },
+});
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, alignItems: 'stretch' },
+  secondary: { maxWidth: '50%' },
+  primary: { flex: 1 },
+});

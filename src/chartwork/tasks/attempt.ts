@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { areAllCorrect, fieldResultSchema } from '../answers/grading';
+import { annotationSchema } from '../chart/annotations';
+import type { Position } from '../navigation/rhumbLine';
+import { MAX_SEED } from './random';
+import type { SolutionDrawing, Task } from './types';
+
+export const PART_COUNT = 9;
+export const REQUIRED_CORRECT_COUNT = 7;
+
+export const attemptSchema = z.object({
+  seed: z.int().min(0).max(MAX_SEED),
+  /** The part on screen; `PART_COUNT` once the learner has moved on to the result. */
+  partIndex: z.int().min(0).max(PART_COUNT),
+  /** One entry per graded part. */
+  results: z.array(z.array(fieldResultSchema)).max(PART_COUNT),
+  /** Ungraded input of the part on screen, one entry per field. */
+  inputs: z.array(z.string()),
+  annotations: z.array(annotationSchema),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export function isAttemptComplete({ results }: Pick<Attempt, 'results'>): boolean {
+  return results.length === PART_COUNT;
+}
+
+export function getCorrectCount({ results }: Pick<Attempt, 'results'>): number {
+  return results.filter(areAllCorrect).length;
+}
+
+export function isAttemptPassed(attempt: Pick<Attempt, 'results'>): boolean {
+  return getCorrectCount(attempt) >= REQUIRED_CORRECT_COUNT;
+}
+
+export function getRevealedDrawings(task: Task, gradedPartCount: number): SolutionDrawing[] {
+  return task.parts.slice(0, gradedPartCount).flatMap(({ drawings }) => drawings);
+}
+
+/** The positions of the point drawings, which the tools snap to. */
+export function getSolutionPositions(drawings: SolutionDrawing[]): Position[] {
+  return drawings.flatMap((drawing) => ('position' in drawing ? [drawing.position] : []));
+}
