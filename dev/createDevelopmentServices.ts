@@ -12,7 +12,10 @@ import type { KeyValueStorage } from '@/storage/record';
 
 import { getFakeBackendUrl } from './backend/fakeBackendUrl';
 import { createPreviewContentFiles } from './backend/previewContentFiles';
+import { createFakeBilling } from './billing/fakeBilling';
+import { SAMPLE_OPERATOR } from './billing/sampleOperator';
 import { developmentSettings } from './developmentSettings';
+import { developmentReminders } from './reminders/developmentReminders';
 
 /** Offline if the device is offline or the control panel says so. */
 function createSwitchableNetwork(): Network {
@@ -51,6 +54,9 @@ export function createDevelopmentServices(): Services {
     network: createSwitchableNetwork(),
     backend: createHttpBackend(getFakeBackendUrl()),
     contentFiles: Platform.OS === 'web' ? createPreviewContentFiles() : createDeviceContentFiles(),
+    billing: createFakeBilling(developmentSettings, clock),
+    reminders: developmentReminders,
+    operator: SAMPLE_OPERATOR,
     // The browser preview has no Appearance.setColorScheme.
     appearance: { applyTheme: (theme) => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme) },
     loadBundledContent,

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { proxy, subscribe } from 'valtio';
 
+import { INITIAL_BILLING_STATE } from './billing/fakeBilling';
+
 const STORAGE_KEY = 'seeklar-dev.settings';
 
 /** The state of the stand-ins. The control panel changes it, and it survives a reload. */
@@ -8,6 +10,8 @@ export const developmentSettings = proxy({
   clockOffsetMs: 0,
   isOffline: false,
   failsWrites: false,
+  deniesNotifications: false,
+  ...INITIAL_BILLING_STATE,
 });
 
 export async function loadDevelopmentSettings(): Promise<void> {

@@ -6,6 +6,8 @@ import { Button } from '@/ui/Button';
 import { COLORS_BY_SCHEME, radius, spacing } from '@/ui/tokens';
 
 import { BackendSection } from '../backend/BackendSection';
+import { BillingSection } from '../billing/BillingSection';
+import { RemindersSection } from '../reminders/RemindersSection';
 import { DeviceSections } from './DeviceSections';
 
 /** Drives the stand-ins. Collapsed, it is a handle inside the screens' right gutter. */
@@ -26,6 +28,8 @@ export function ControlPanel({ services }: { services: Services }): ReactNode {
     <View style={styles.panel}>
       <ScrollView contentContainerStyle={styles.sections}>
         <DeviceSections services={services} />
+        <BillingSection services={services} />
+        <RemindersSection />
         <BackendSection />
       </ScrollView>
       <Button label="Close control panel" onPress={() => setIsOpen(false)} />

@@ -26,6 +26,8 @@ export default function RootLayout(): ReactNode {
           {/* The back swipe would compete with panning the chart. */}
           <Stack.Screen name="chartwork/task" options={{ gestureEnabled: false }} />
           <Stack.Screen name="chartwork/review/[partNumber]" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="settings/index" />
+          <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
           <Stack.Screen name="feedback" options={{ presentation: 'modal' }} />
         </Stack.Protected>
         <Stack.Protected guard={!hasCompletedOnboarding}>

@@ -1,5 +1,7 @@
 import { loadContent, startContentUpdates } from '@/content/updates/contentUpdates';
 import { startFeedbackDelivery } from '@/feedback/delivery';
+import { startEntitlementVerification } from '@/premium/verification';
+import { startReminderScheduling } from '@/reminders/scheduling';
 import { startConnectivityTracking } from '@/services/connectivity';
 import { startTimeTracking } from '@/services/currentTime';
 import type { Services } from '@/services/services';
@@ -19,6 +21,8 @@ export async function startApplication(services: Services): Promise<() => void> 
     startConnectivityTracking(services),
     startContentUpdates(services),
     startFeedbackDelivery(services),
+    startEntitlementVerification(services),
+    startReminderScheduling(services),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -2,11 +2,12 @@ import { addMonths } from 'date-fns';
 
 import type { StoreBillingModule, StoreSubscription } from '../../modules/store-billing';
 import { type Billing, BillingError, type BillingErrorCode, type StoreEntitlement } from './billing';
+import type { Clock } from './services';
 
 interface StoreBillingOptions {
   nativeModule: StoreBillingModule | null;
   productId: string;
-  clock: { getCurrentTime(): Date };
+  clock: Clock;
 }
 
 const ERROR_CODE_BY_NATIVE_CODE: Record<string, BillingErrorCode> = {

@@ -2,7 +2,9 @@ import type { ContentBundle } from '@/content/schema';
 import type { KeyValueStorage } from '@/storage/record';
 
 import type { Backend } from './backend';
+import type { Billing } from './billing';
 import type { ContentFiles } from './contentFiles';
+import type { Reminders } from './reminders';
 
 export type Clock = { getCurrentTime(): Date };
 
@@ -16,6 +18,17 @@ export type SystemAppearance = {
   applyTheme(theme: 'system' | 'light' | 'dark'): void;
 };
 
+/** The provider that the legal texts name. */
+export type Operator = {
+  name: string;
+  /** Postal address, with a comma between its lines. */
+  address: string;
+  email: string;
+  phone: string;
+  /** Representative, commercial register and VAT id, where they apply. */
+  registration?: string;
+};
+
 /** Everything that differs between a device, the development entry and a test. */
 export type Services = {
   storage: KeyValueStorage;
@@ -23,6 +36,9 @@ export type Services = {
   network: Network;
   backend: Backend;
   contentFiles: ContentFiles;
+  billing: Billing;
+  reminders: Reminders;
+  operator: Operator;
   appearance: SystemAppearance;
   /** The content that ships with the app. */
   loadBundledContent(): ContentBundle;

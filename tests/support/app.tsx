@@ -13,7 +13,11 @@ export function createLearnerServices({ isPremium = false, preferences = {}, pro
   const services = createTestServices(overrides);
   services.storage.seedStore(preferencesStore, { hasCompletedOnboarding: true, ...preferences });
   services.storage.seedStore(progressStore, progress);
-  if (isPremium) services.storage.seedStore(entitlementStore, { premium: true, expiresAt: '2027-04-10T09:00:00.000Z' });
+  if (isPremium) {
+    const expiresAt = '2027-04-10T09:00:00.000Z';
+    services.billing.state.subscriptionExpiresAt = expiresAt;
+    services.storage.seedStore(entitlementStore, { premium: true, expiresAt });
+  }
   return services;
 }
 

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { proxy } from 'valtio';
+
 import { loadBundledContent } from '@/content/bundledContent';
 
+import { createFakeBilling, INITIAL_BILLING_STATE } from '../../dev/billing/fakeBilling';
+import { SAMPLE_OPERATOR } from '../../dev/billing/sampleOperator';
+import { createFakeReminders } from '../../dev/reminders/fakeReminders';
 import { createSeededRandom } from '../../dev/seededRandom';
 import { createMemoryContentFiles } from '../content/updates/support/memoryContentFiles';
 import { createMockBackend } from '../feedback/support/mockBackend';
@@ -38,12 +43,17 @@ function createTestNetwork() {
 
 export function createTestServices(overrides = {}) {
   const clock = createTestClock();
+  const billingState = proxy({ ...INITIAL_BILLING_STATE });
+  const remindersState = { deniesNotifications: false };
   return {
     storage: createMemoryStorage(),
     clock,
     network: createTestNetwork(),
     backend: createMockBackend(),
     contentFiles: createMemoryContentFiles(),
+    billing: { ...createFakeBilling(billingState, clock), state: billingState },
+    reminders: { ...createFakeReminders(remindersState), state: remindersState },
+    operator: SAMPLE_OPERATOR,
     appearance: { applyTheme: jest.fn() },
     loadBundledContent,
     getRandomNumber: createSeededRandom(7),

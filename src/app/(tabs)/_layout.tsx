@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReminderTaps } from '@/reminders/hooks/useReminderTaps';
 import { useColors } from '@/ui/theme';
 import { fontFamily } from '@/ui/tokens';
 
@@ -18,6 +19,7 @@ const TABS = [
 export default function TabsLayout(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useReminderTaps();
   return (
     <Tabs
       screenOptions={{

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ContentUpdateBanner } from '@/content/updates/components/ContentUpdateBanner';
+import { PremiumBanner } from '@/premium/components/PremiumBanner';
 import { useIsOnline } from '@/services/connectivity';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactNode {
       <DailyGoalHero />
       <ContentUpdateBanner />
       <HomeTiles />
+      <PremiumBanner />
     </Screen>
   );
 }

@@ -5,9 +5,10 @@ import { updatePreferences } from '@/preferences/hooks/usePreferences';
 
 import { GoalStep } from './GoalStep';
 import { LicenceStep } from './LicenceStep';
+import { ReminderStep } from './ReminderStep';
 import { WelcomeStep } from './WelcomeStep';
 
-const STEPS = [WelcomeStep, LicenceStep, GoalStep];
+const STEPS = [WelcomeStep, LicenceStep, GoalStep, ReminderStep];
 
 export function OnboardingScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);

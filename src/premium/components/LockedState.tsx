@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
 
 import { EmptyState } from '@/ui/EmptyState';
 
@@ -23,7 +23,16 @@ export function openPaywall(reason: Resource['kind']): void {
 
 /** Takes the place of a locked resource and opens the paywall over it. After a purchase the resource renders. */
 export function LockedState({ kind }: { kind: Resource['kind'] }): ReactNode {
-  useEffect(() => openPaywall(kind), [kind]);
+  const isFocused = useIsFocused();
+  const hasOpenedPaywall = useRef(false);
+
+  // A screen can become locked while another one covers it. It opens the paywall once, when it is in front.
+  useEffect(() => {
+    if (!isFocused || hasOpenedPaywall.current) return;
+    hasOpenedPaywall.current = true;
+    openPaywall(kind);
+  }, [isFocused, kind]);
+
   return (
     <EmptyState
       icon="lock-closed"

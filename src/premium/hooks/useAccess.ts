@@ -1,10 +1,9 @@
 import { type DailyLogs, getDailyLog } from '@/progress/dailyLog';
 import { getProgress, useProgress } from '@/progress/hooks/useProgress';
 import { useCurrentTime } from '@/services/currentTime';
-import { getStoreValue, useStoreValue } from '@/storage/persistentStore';
 
 import { type Access, FREE_QUESTIONS_PER_DAY, isPremiumActive } from '../access';
-import { type CachedEntitlement, entitlementStore } from './useEntitlement';
+import { type CachedEntitlement, getCachedEntitlement, useCachedEntitlement } from './useEntitlement';
 
 function computeAccess(entitlement: CachedEntitlement, dailyLogs: DailyLogs, now: Date): Access {
   return {
@@ -14,9 +13,9 @@ function computeAccess(entitlement: CachedEntitlement, dailyLogs: DailyLogs, now
 }
 
 export function getAccess(now: Date): Access {
-  return computeAccess(getStoreValue(entitlementStore), getProgress().dailyLogs, now);
+  return computeAccess(getCachedEntitlement(), getProgress().dailyLogs, now);
 }
 
 export function useAccess(): Access {
-  return computeAccess(useStoreValue(entitlementStore), useProgress().dailyLogs, useCurrentTime());
+  return computeAccess(useCachedEntitlement(), useProgress().dailyLogs, useCurrentTime());
 }

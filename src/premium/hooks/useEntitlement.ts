@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
-import { createPersistentStore } from '@/storage/persistentStore';
+import type { StoreEntitlement } from '@/services/billing';
+import { createPersistentStore, getStoreValue, updateStore, useStoreValue } from '@/storage/persistentStore';
 
 const cachedEntitlementSchema = z.object({
   premium: z.boolean(),
   expiresAt: z.iso.datetime().nullable(),
+  isExpiryEstimated: z.boolean().optional(),
+  isPending: z.boolean().optional(),
   lastVerifiedAt: z.iso.datetime().nullable(),
 });
 
@@ -16,3 +19,15 @@ export const entitlementStore = createPersistentStore<CachedEntitlement>({
   schema: cachedEntitlementSchema,
   initialValue: { premium: false, expiresAt: null, lastVerifiedAt: null },
 });
+
+export function getCachedEntitlement(): CachedEntitlement {
+  return getStoreValue(entitlementStore);
+}
+
+export function useCachedEntitlement(): CachedEntitlement {
+  return useStoreValue(entitlementStore);
+}
+
+export function cacheEntitlement(entitlement: StoreEntitlement, verifiedAt: Date): void {
+  updateStore(entitlementStore, () => ({ ...entitlement, lastVerifiedAt: verifiedAt.toISOString() }));
+}

@@ -1,0 +1,5 @@
+import { developmentSettings } from '../developmentSettings';
+import { createFakeReminders } from './fakeReminders';
+
+/** Shared by the development services and the control panel. */
+export const developmentReminders = createFakeReminders(developmentSettings);

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+
+import { getStorePhrases } from '../storePhrases';
+
+export function SubscriptionTerms(): ReactNode {
+  const { inStore, account } = getStorePhrases();
+  return (
+    <View>
+      <Text variant="secondary" color="textSecondary" isCentered>
+        {`Das Abo wird über dein ${account} abgerechnet und verlängert sich um je einen Monat, bis du ${inStore} kündigst, spätestens 24 Stunden vor Ablauf.`}
+      </Text>
+      <View style={styles.links}>
+        <Button
+          label="Nutzungsbedingungen"
+          variant="plain"
+          isCompact
+          style={styles.link}
+          onPress={() => router.navigate('/settings/terms')}
+        />
+        <Button
+          label="Datenschutz"
+          variant="plain"
+          isCompact
+          style={styles.link}
+          onPress={() => router.navigate('/settings/privacy')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { maxWidth: '100%' },
+});
