@@ -14,4 +14,4 @@
     - Fahrwasser, Schleusenzufahrten, Brückenstrecken, 500 m neben einer Kabeltonne.
     - Engstellen, Siele, unübersichtliche Krümmungen, 600 m hinter einem Ankerverbotszeichen.
     - Anlegestellen, Zufahrten zum Nord-Ostsee-Kanal, offene Buchten abseits des Fahrwassers.
-  explanation: Tabu sind Fahrwasser, Engstellen, unübersichtliche Krümmungen, Zufahrten, Fähr- und Brückenstrecken. Zu Wracks, Hindernissen, Kabeltonnen und Verbotszeichen hältst du 300 m Abstand.
+  explanation: Tabu sind Fahrwasser, Engstellen, unübersichtliche Krümmungen, Hafen- und Schleusenzufahrten, Fähr- und Brückenstrecken. Zu Wracks, Hindernissen, Kabeltonnen und Verbotszeichen hältst du 300 m Abstand.

@@ -9,9 +9,9 @@
 
 - number: 40
   text: Du willst längsseits an eine Pier gehen. Wie steuerst du sie am besten an?
-  correct: Flach, in einem spitzen Winkel.
+  correct: Flach, in spitzem Winkel.
   distractors:
-    - Gerade, in einem rechten Winkel.
+    - Frontal, im rechten Winkel.
     - Steil, mit etwa 65 Grad.
-    - Weit, in einem stumpfen Winkel.
+    - Im Bogen, in stumpfem Winkel.
   explanation: Je spitzer der Anlaufwinkel, desto weniger muss das Boot noch drehen, um parallel zur Pier zu liegen. Auch eine Berührung fällt dann sanfter aus.

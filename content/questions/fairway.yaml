@@ -1,10 +1,10 @@
 - number: 156
-  text: Welche Wasserflächen zählen nach SeeSchStrO und EmsSchO als Fahrwasser?
-  correct: Durchgehend seitlich bezeichnete, auf Flüssen auch unbezeichnete für den Durchgangsverkehr.
+  text: Was zählt nach SeeSchStrO und EmsSchO als Fahrwasser?
+  correct: Flächen mit durchgehender Seitenbezeichnung, auf Flüssen auch unbezeichnete Durchgangsstrecken.
   distractors:
-    - Ausschließlich die mit Tonnen bezeichneten, auch auf den Flüssen binnenwärts ihrer Mündung.
-    - Alle, die tief genug für Seeschiffe sind, auf Flüssen auch die für Binnenschiffe.
-    - Alle, auf denen Sportboote mit Motor nur mit Führerschein gefahren werden dürfen.
+    - Flächen mit genug Tiefe für Seeschiffe, auf Flüssen auch alle Strecken mit genug Tiefe für Binnenschiffe.
+    - Flächen, auf denen du ein Sportboot mit Motor nur mit Führerschein fahren darfst.
+    - Nur Flächen mit durchgehender Seitenbezeichnung, auf Flüssen ebenso wie vor der Küste.
   explanation: Ein Fahrwasser erkennst du an der durchgehenden Seitenbezeichnung. Binnenwärts der Flussmündungen zählen auch unbezeichnete Flächen dazu, wenn sie der durchgehenden Schifffahrt dienen.
 
 - number: 157
@@ -27,11 +27,11 @@
 
 - number: 165
   text: Du verlässt deinen Ankerplatz und willst das Fahrwasser queren. Ein Motorboot folgt dem Fahrwasser. Wer hat Vorfahrt?
-  correct: Das Motorboot, weil es dem Verlauf folgt.
+  correct: Das Motorboot, egal von welcher Seite es kommt.
   distractors:
-    - Ich, sofern ich von seiner Steuerbordseite komme.
+    - Das Motorboot, aber nur, wenn es von rechts kommt.
+    - Ich, sofern ich das Fahrwasser unter Segeln quere.
     - Ich, sofern ich vorher ein Achtungssignal gebe.
-    - Ich, sofern ich unter Segeln fahre.
   explanation: Vorfahrt hat, wer dem Fahrwasserverlauf folgt. Wer einläuft, quert, dreht oder seinen Anker- oder Liegeplatz verlässt, muss sie beachten und warten.
 
 - number: 166

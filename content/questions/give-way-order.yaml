@@ -44,12 +44,12 @@
   explanation: Das Fanggerät schränkt ein fischendes Fahrzeug beim Manövrieren ein. Ein Maschinenfahrzeug muss ihm daher ausweichen, rechts vor links gilt hier nicht.
 
 - number: 132
-  text: Du segelst auf offener See ohne Motor und bist auf Kollisionskurs mit einem fischenden Trawler in Sicht. Welche Rolle hast du?
-  correct: Ich bin ausweichpflichtig.
+  text: Du segelst auf offener See ohne Motor. Ein fischender Trawler ist in Sicht, die Peilung steht. Was musst du tun?
+  correct: Ausweichen, egal woher der Wind kommt.
   distractors:
-    - Ich bin Kurshalter, weil ich segle.
-    - Ich bin Kurshalter, wenn ich in Lee bin.
-    - Ich bin Kurshalter bei Wind von Steuerbord.
+    - Kurs halten, egal woher der Wind kommt.
+    - Nur bei Wind von Backbord ausweichen.
+    - Nur dann Kurs halten, wenn ich in Lee bin.
   explanation: Fischende Fahrzeuge stehen in der Rangfolge über Seglern, weil ihr Fanggerät sie behindert. Das Segelfahrzeug muss also ausweichen.
 
 - number: 133

@@ -22,7 +22,7 @@
   distractors:
     - Die Sportbootführerscheinverordnung.
     - Die Schiffssicherheitsverordnung.
-    - Die Verordnung zur Sicherung der Seefahrt.
+    - Die Verordnung über die Sicherung der Seefahrt.
   explanation: Lichter, Sichtzeichen und Schallsignale gehören zum Verkehrsrecht. Sie stehen deshalb in den drei Verkehrsordnungen KVR, SeeSchStrO und EmsSchO.
 
 - number: 86

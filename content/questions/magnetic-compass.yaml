@@ -1,6 +1,6 @@
 - number: 242
   text: Du rechnest einen Kurs um und brauchst die Ablenkung deines Magnetkompasses. Wo steht sie?
-  correct: In der Deviationstabelle für genau dein Boot.
+  correct: In der Deviationstabelle deines Bootes.
   distractors:
     - In der Kompassrose deiner Seekarte.
     - In der Anleitung des Kompassherstellers.

@@ -30,7 +30,7 @@
   correct: Wir würden die Tiere stören oder vertreiben.
   distractors:
     - Wir fänden dort keine Tiefenangaben in der Karte.
-    - Wir könnten von den Tieren angegriffen werden.
+    - Wir könnten vor der Bank auf Grund laufen.
     - Wir müssten uns dafür vorher anmelden.
   explanation: Seehunde brauchen die Bänke zum Ruhen und zum Säugen ihrer Jungen. Nähert sich ein Boot, fliehen sie ins Wasser und verlieren diese Zeit.
 

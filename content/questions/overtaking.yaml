@@ -1,6 +1,6 @@
 - number: 81
   text: Du kommst einem anderen Boot näher. Aus welcher Richtung giltst du als Überholer?
-  correct: Aus dem Sektor seines Hecklichts, über 22,5° achterlicher als querab.
+  correct: Aus dem Sektor seines Hecklichts, mehr als 22,5° achterlicher als querab.
   distractors:
     - Aus dem Sektor seines Topplichts, bis 22,5° achterlicher als querab.
     - Aus dem Sektor eines Seitenlichts, bis 112,5° von recht voraus.

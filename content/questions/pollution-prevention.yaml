@@ -1,10 +1,10 @@
 - number: 38
-  text: Dein Boot braucht ein neues Antifouling. Welche Stelle informiert über umweltverträgliche Anstriche?
+  text: Dein Boot braucht ein neues Antifouling. Welche Stelle informiert über schadstoffarme Farben und Beschichtungen?
   correct: Das Umweltbundesamt.
   distractors:
     - Das Bundesverkehrsministerium.
+    - Das Hafenamt.
     - Die Wasserschutzpolizei.
-    - Das Schifffahrtsamt.
   explanation: Farben, Lacke und Antifouling können Giftstoffe ins Wasser abgeben. Über schonende Produkte informiert die Fachbehörde für Umweltschutz, das Umweltbundesamt.
 
 - number: 43

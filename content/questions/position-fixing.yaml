@@ -35,7 +35,7 @@
   explanation: Windversetzung meint die Wirkung auf das Schiff, nicht den Wind selbst. Wie die Stromversetzung wird sie über Grund gemessen, nach Richtung und Distanz.
 
 - number: 247
-  text: Kein Land ist in Sicht, das GPS ist ausgefallen. Woraus ermittelst du deinen Koppelort?
+  text: Du willst deinen Koppelort in die Seekarte eintragen. Woraus ermittelst du ihn?
   correct: Aus Kursen, Distanzen und absehbaren Einflüssen wie Strom.
   distractors:
     - Aus dem Schnittpunkt zweier Peilungen fester Landmarken.

@@ -1,5 +1,5 @@
 - number: 41
-  text: Dein Boot hat einen rechtsdrehenden Propeller. Du gibst bei Ruder mittschiffs rückwärts. Was geschieht?
+  text: Dein Propeller ist rechtsdrehend, das Ruder liegt mittschiffs. Was geschieht, wenn du den Rückwärtsgang einlegst?
   correct: Das Heck wandert nach Backbord.
   distractors:
     - Das Heck wandert nach Steuerbord.
@@ -8,21 +8,21 @@
   explanation: Ein rechtsdrehender Propeller läuft im Rückwärtsgang linksherum. Wie ein Rad auf dem Grund zieht er das Heck dann nach links, also nach Backbord.
 
 - number: 44
-  text: Du stehst hinter einem aufgebockten Boot. Woran erkennst du einen rechtsdrehenden Propeller?
-  correct: Im Vorwärtsgang läuft er im Uhrzeigersinn.
+  text: Dein Charterboot hat einen rechtsdrehenden Propeller. Wie läuft er?
+  correct: Voraus im Uhrzeigersinn, von achtern betrachtet.
   distractors:
-    - Im Rückwärtsgang läuft er im Uhrzeigersinn.
-    - Im Vorwärtsgang läuft er gegen den Uhrzeigersinn.
-    - In beiden Gängen läuft er im Uhrzeigersinn.
+    - Voraus im Uhrzeigersinn, von vorn betrachtet.
+    - Rückwärts im Uhrzeigersinn, von achtern betrachtet.
+    - Voraus gegen den Uhrzeigersinn, von achtern betrachtet.
   explanation: Die Drehrichtung gilt immer für den Blick von achtern und für Vorausfahrt. Läuft der Propeller dabei im Uhrzeigersinn, ist er rechtsdrehend.
 
 - number: 45
-  text: Laut Handbuch ist dein Propeller linksdrehend. Wie läuft er, wenn du von achtern auf ihn schaust?
-  correct: Bei Vorausfahrt gegen den Uhrzeigersinn.
+  text: Laut Handbuch ist dein Propeller linksdrehend. Welche Beschreibung passt dazu?
+  correct: Voraus läuft er, von achtern betrachtet, gegen den Uhrzeigersinn.
   distractors:
-    - Bei Rückwärtsfahrt gegen den Uhrzeigersinn.
-    - Bei Vorausfahrt mit dem Uhrzeigersinn.
-    - In beiden Gängen gegen den Uhrzeigersinn.
+    - Voraus läuft er, von vorn betrachtet, gegen den Uhrzeigersinn.
+    - Rückwärts läuft er, von achtern betrachtet, gegen den Uhrzeigersinn.
+    - Voraus läuft er, von achtern betrachtet, im Uhrzeigersinn.
   explanation: Die Drehrichtung gilt immer für den Blick von achtern und für Vorausfahrt. Läuft der Propeller dabei gegen den Uhrzeigersinn, ist er linksdrehend.
 
 - number: 46

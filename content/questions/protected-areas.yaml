@@ -50,7 +50,7 @@
     - Für Sportboote in Gleitfahrt.
     - Für startende Wasserflugzeuge.
     - Für Wasserski und Wassermotorräder.
-  explanation: Schnellfahrkorridore sind Wasserflächen für den gewerblichen Verkehr, etwa für Inselfähren. Sportboote dürfen dort deshalb nicht schneller fahren als sonst.
+  explanation: Schnellfahrkorridore sind Wasserflächen für den gewerblichen Verkehr, etwa für Inselfähren. Sportbooten erlauben sie kein höheres Tempo.
 
 - number: 229
   text: Du fährst unter Motor durch einen Nationalpark an der Nordsee. Welches Tempolimit gilt, wenn die NordSBefV für die Stelle nichts anderes festlegt?

@@ -3,8 +3,8 @@
   correct: Motor aus, keine Flamme, keine Schalter betätigen, Überlaufen vorbeugen.
   distractors:
     - Motor im Leerlauf, keine Flamme, keine Schalter betätigen, Überlaufen vorbeugen.
-    - Motor aus, keine Flamme, dabei das Kajütlicht einschalten, Überlaufen vorbeugen.
-    - Motor aus, keine Flamme, keine Schalter betätigen, bis zum Überlauf füllen.
+    - Motor aus, keine Flamme, beim Füllen den Lüfter einschalten, Überlaufen vorbeugen.
+    - Motor aus, keine Flamme, keine Schalter betätigen, Tank randvoll machen.
   explanation: 'Kraftstoffdämpfe zünden schon durch einen Funken. Darum: Motor aus, kein offenes Feuer, Finger weg von elektrischen Schaltern. Sorge auch dafür, dass nichts überläuft.'
 
 - number: 60

@@ -18,10 +18,10 @@
 
 - number: 76
   text: Wer muss auf einem Sportboot dafür einstehen, dass die Verkehrsregeln eingehalten werden?
-  correct: Der Fahrzeugführer oder, an seiner Stelle, sein Vertreter.
+  correct: Entweder der Fahrzeugführer oder sein Stellvertreter.
   distractors:
-    - Der Eigner oder, bei einem Charterboot, der Vercharterer.
-    - Jedes Crewmitglied, das einen Sportbootführerschein besitzt.
+    - Stets Fahrzeugführer und Stellvertreter gemeinsam.
+    - Entweder der Eigner oder der Vercharterer des Bootes.
     - Der Rudergänger, auch wenn er nur auf Anweisung steuert.
   explanation: 'Verantwortlich ist, wer das Fahrzeug gerade führt: entweder der Fahrzeugführer selbst oder der Stellvertreter, dem er die Führung übergeben hat.'
 

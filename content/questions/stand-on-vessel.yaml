@@ -41,4 +41,4 @@
     - Mindestens fünf kurze Töne geben und weiter Kurs und Geschwindigkeit halten.
     - Vier kurze Töne geben und die Fahrt bis zur Steuerfähigkeit verringern.
     - Einen langen Ton geben und in jedem Fall hart nach Backbord abdrehen.
-  explanation: Mindestens fünf kurze Töne mahnen den anderen an seine Pflicht. Weil Abwarten nicht mehr hilft, folgt das Manöver des letzten Augenblicks, so wie es die Kollision am ehesten verhindert.
+  explanation: 'Mindestens fünf kurze Töne erinnern den anderen an seine Pflicht. Weil Abwarten nicht mehr hilft, folgt das Manöver des letzten Augenblicks: Du tust, was die Kollision am ehesten verhindert.'

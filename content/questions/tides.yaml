@@ -8,22 +8,22 @@
   explanation: Läuft der Tidenstrom gegen den Wind, werden die Wellen kürzer und höher. Im flachen Seegat bäumen sie sich steil auf und brechen.
 
 - number: 249
-  text: 'Der Hafenmeister sagt: „Wir haben Ebbe.“ Was heißt das genau?'
-  correct: Das Wasser fällt, bis Niedrigwasser erreicht ist.
+  text: Im Alltag heißt vieles „Ebbe“. Was meint der Begriff in der Gezeitenkunde genau?
+  correct: Das Fallen bis zum Niedrigwasser.
   distractors:
-    - Das Wasser steht auf seinem tiefsten Stand.
-    - Das Wasser steigt, bis Hochwasser erreicht ist.
-    - Das Wasser bleibt unter dem mittleren Stand.
-  explanation: 'Ebbe ist ein Vorgang: das Fallen des Wassers zwischen Hochwasser und dem nächsten Niedrigwasser. Sie ist weder ein Wasserstand noch eine Zeitspanne.'
+    - Die Zeitspanne bis zum Niedrigwasser.
+    - Den tiefsten Stand des Wassers.
+    - Die Höhe, um die das Wasser fällt.
+  explanation: 'Ebbe ist ein Vorgang: das Fallen des Wassers zwischen Hochwasser und dem nächsten Niedrigwasser. Die Zeitspanne dafür heißt Falldauer, der tiefste Stand Niedrigwasser.'
 
 - number: 250
-  text: Du willst mit der Flut einlaufen. Was geschieht bei Flut?
-  correct: Das Wasser steigt, bis Hochwasser erreicht ist.
+  text: Du willst mit der Flut einlaufen. Was genau bezeichnet das Wort „Flut“?
+  correct: Das Steigen bis zum Hochwasser.
   distractors:
-    - Das Wasser steht auf seinem höchsten Stand.
-    - Das Wasser fällt, bis Niedrigwasser erreicht ist.
-    - Das Wasser läuft höher auf als vorausberechnet.
-  explanation: 'Flut ist ein Vorgang: das Steigen des Wassers zwischen Niedrigwasser und dem nächsten Hochwasser. Der höchste Stand selbst heißt Hochwasser.'
+    - Die Zeitspanne bis zum Hochwasser.
+    - Den höchsten Stand des Wassers.
+    - Die Höhe, um die das Wasser ansteigt.
+  explanation: 'Flut ist ein Vorgang: das Steigen des Wassers zwischen Niedrigwasser und dem nächsten Hochwasser. Die Zeitspanne dafür heißt Steigdauer, der höchste Stand Hochwasser.'
 
 - number: 251
   text: Niedrigwasser ist um 03:00 und 15:25 Uhr, Hochwasser um 09:10 und 21:35 Uhr. Welcher Zeitraum ist eine Tide?

@@ -32,7 +32,7 @@
     - Mein Kurs über Grund.
     - Die Peilung zum nächsten Schiff.
     - Mein Weg durchs Wasser samt Abdrift.
-  explanation: 'Queren solltest du nur, wenn es sein muss. Dann steht der Kiel rechtwinklig zur Verkehrsrichtung, auch bei Wind und Strom: So bist du am schnellsten hindurch und klar als Querer zu erkennen.'
+  explanation: 'Queren solltest du nur, wenn es sein muss. Dann steht der Kiel rechtwinklig zur Verkehrsrichtung, auch bei Wind und Strom: So bist du am schnellsten hindurch, und jeder erkennt deine Absicht.'
 
 - number: 144
   text: Welches Regelwerk legt fest, wie du dich in einem Verkehrstrennungsgebiet verhältst?

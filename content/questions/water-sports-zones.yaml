@@ -20,9 +20,9 @@
   text: Vor einem Strand steht dieses Zeichen. Was verlangt es von dir?
   correct: Höchstens 8 km/h durchs Wasser, bis 500 m vom Ufer.
   distractors:
-    - Höchstens 8 Knoten durchs Wasser, bis 500 m vom Ufer.
     - Höchstens 8 km/h über Grund, bis 100 m vom Ufer.
-    - Mindestens 500 m Abstand zu einer Buhne unter Wasser.
+    - Höchstens 8 Knoten durchs Wasser, bis 500 m vom Ufer.
+    - Höchstens 8 Knoten über Grund, bis 100 m vom Ufer.
   explanation: 'Die Stange mit dem gelben liegenden Kreuz schützt Badende: Innerhalb von 500 m vom Ufer sind höchstens 8 km/h (4,3 kn) Fahrt durchs Wasser erlaubt.'
 
 - number: 180

@@ -14,7 +14,7 @@
     - Hoch auf der Südhalbkugel, Isobaren in hPa.
     - Tief auf der Nordhalbkugel, Isobaren in hPa.
     - Hoch mit Zugrichtung Nordwest, Isobaren in hPa.
-  explanation: Das H und der zum Kern steigende Druck kennzeichnen ein Hoch, hier auf der Nordhalbkugel. Die Isobaren nennen den Luftdruck in hPa; eine Zugrichtung ist nicht eingezeichnet.
+  explanation: Das H und der zum Kern steigende Druck (Isobaren in hPa) kennzeichnen ein Hoch. Die Meridiane laufen nach oben zusammen, wie auf der Nordhalbkugel. Eine Zugrichtung ist nicht eingezeichnet.
 
 - number: 266
   text: Welche Wetterlage erkennst du in dieser Karte?
