@@ -17,12 +17,12 @@
   explanation: 'Drei schwarze Bälle übereinander kennzeichnen den Grundsitzer. Merke sie dir als Summe: ein Ankerball plus die zwei Bälle für manövrierunfähig.'
 
 - number: 107
-  text: Voraus tauchen diese Lichter auf. Zu wem gehören sie?
-  correct: Zu einem Grundsitzer ab 50 m Länge.
+  text: Voraus tauchen diese Lichter auf. Wer ist verpflichtet, sie alle zu führen?
+  correct: Ein Grundsitzer ab 50 m Länge.
   distractors:
-    - Zu einem Grundsitzer unter 50 m Länge.
-    - Zu einem Ankerlieger ab 50 m Länge.
-    - Zu einem manövrierunfähigen Schiff in Fahrt.
+    - Ein Grundsitzer unter 50 m Länge.
+    - Ein Ankerlieger ab 50 m Länge.
+    - Ein manövrierunfähiges Schiff in Fahrt.
   explanation: 'Rot über Rot plus Ankerlichter bedeutet: auf Grund. Zwei weiße Ankerlichter, vorn hoch und achtern tiefer, sind ab 50 m Länge vorgeschrieben.'
 
 - number: 114

@@ -26,13 +26,13 @@
   explanation: Beide Kegelspitzen zeigen nach unten, wie Süden auf der Karte, und Schwarz liegt unter Gelb. Das Zeichen steht im Südquadranten der Gefahrenstelle.
 
 - number: 203
-  text: Was sagen dir diese Zeichen über eine Gefahrenstelle?
-  correct: Sie stehen in ihrem Westquadranten.
+  text: Solche Zeichen warnen vor einer Untiefe. Auf welcher Seite der Untiefe liegen sie?
+  correct: Auf der Westseite.
   distractors:
-    - Sie stehen in ihrem Ostquadranten.
-    - Sie stehen in ihrem Nordquadranten.
-    - Sie stehen in ihrem Südquadranten.
-  explanation: 'Zeigen die Kegelspitzen zueinander, entsteht eine Wespentaille: W wie West. Auch das Schwarz sitzt in der Mitte. Du passierst westlich.'
+    - Auf der Ostseite.
+    - Auf der Nordseite.
+    - Auf der Südseite.
+  explanation: 'Zeigen die Kegelspitzen zueinander, entsteht eine Wespentaille: W wie West. Das Zeichen liegt im Westquadranten der Gefahrenstelle, und dort fährst du vorbei.'
 
 - number: 204
   text: Eine Tonne zeigt nachts eine dieser Kennungen. Wo fährst du vorbei?

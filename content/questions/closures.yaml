@@ -26,12 +26,12 @@
   explanation: 'Für militärische Gebiete hat die Generaldirektion Wasserstraßen und Schifffahrt (GDWS) eine eigene Vorschrift erlassen: die Sperr- und Warngebietsverordnung. Sie legt die Signale fest.'
 
 - number: 184
-  text: Was liegt hinter einer Reihe solcher Zeichen?
-  correct: Ein Sperrgebiet.
+  text: Was verraten dir diese Zeichen über die Fläche dahinter?
+  correct: Sie ist ein Sperrgebiet, gleich aus welchem Grund.
   distractors:
-    - Eine Badezone.
-    - Eine Muschelzucht.
-    - Ein Schießgebiet.
+    - Sie ist ein Sperrgebiet, weil dort gebadet wird.
+    - Sie ist ein Sperrgebiet, weil dort Muscheln gezüchtet werden.
+    - Sie ist ein Schießgebiet, in dem die Marine übt.
   explanation: Gelb mit rotem Kreuz oder rotem Band kennzeichnet ein Sperrgebiet, das du nicht befahren darfst. Über den Grund der Sperrung sagt der Anstrich nichts.
 
 - number: 187

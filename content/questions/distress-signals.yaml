@@ -11,8 +11,8 @@
   text: Welche Aufzählung enthält ausschließlich Notsignale?
   correct: Rote Handfackel, ●●●▬▬▬●●●, MAYDAY, Flaggen NC, EPIRB.
   distractors:
+    - Orangefarbene Handfackel, ●●●▬▬▬●●●, MAYDAY, Flaggen NC, DSC-Alarm.
     - Rote Handfackel, ▬▬▬●●●▬▬▬, MAYDAY, Flaggen NC, EPIRB.
-    - Orange Handfackel, ●●●▬▬▬●●●, MAYDAY, Flaggen NC, DSC-Alarm.
     - Weiße Leuchtkugel, ●●●▬▬▬●●●, MAYDAY, Flagge L, DSC-Alarm.
   explanation: Fackeln und Leuchtsterne sind in Seenot rot, nur Rauch ist orange. SOS beginnt mit drei kurzen Zeichen, MAYDAY gehört zum Sprechfunk, und die Flaggen NC stehen ohne Ball.
 

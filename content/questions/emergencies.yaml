@@ -8,12 +8,12 @@
   explanation: Auslöser, Patrone und Schwimmkörper altern auch unbenutzt. Für aufblasbare Rettungsmittel gilt die Frist des Herstellers, spätestens nach zwei Jahren ist die Wartung fällig.
 
 - number: 70
-  text: Du bist mit einem anderen Boot zusammengestoßen. Was ist deine Pflicht?
-  correct: Helfen, bleiben, solange du gebraucht wirst, und Daten austauschen.
+  text: Du bist mit einem anderen Boot zusammengestoßen. Was ist in jedem Fall deine Pflicht?
+  correct: Helfen, so lange wie nötig bleiben und die Daten austauschen.
   distractors:
-    - Helfen, ein Notsignal geben und danach den nächsten Hafen anlaufen.
-    - Daten austauschen, weiterfahren und vom Hafen aus Hilfe schicken.
-    - Abstand halten, die Polizei rufen und ihr die Hilfeleistung überlassen.
+    - Helfen, so lange wie nötig bleiben und ein Notsignal geben.
+    - Helfen, so lange wie nötig bleiben und die Wasserschutzpolizei rufen.
+    - Die Daten austauschen, weiterfahren und vom Hafen aus Hilfe schicken.
   explanation: Nach einer Kollision hilfst du zuerst und bleibst, bis niemand mehr Beistand braucht. Damit sich der Schaden klären lässt, tauscht ihr außerdem alle nötigen Daten aus.
 
 - number: 276
@@ -29,7 +29,7 @@
   text: Euer Boot ist gekentert und treibt kieloben, das Ufer ist in Sicht. Was tut ihr?
   correct: Zusammen am Boot bleiben, Kräfte sparen, auf euch aufmerksam machen.
   distractors:
-    - Zusammen zum Ufer schwimmen, Pausen machen, dabei um Hilfe rufen.
     - Den besten Schwimmer losschicken, am Boot bleiben, Kräfte sparen.
-    - Zusammen am Boot bleiben, kräftig strampeln, nach Wertsachen tauchen.
+    - Zusammen am Boot bleiben, euch warm strampeln, die Papiere bergen.
+    - Zusammen zum Ufer schwimmen, Pausen machen, dabei um Hilfe rufen.
   explanation: Der Rumpf trägt und ist viel besser zu sehen als ein Kopf im Wasser. Bleibt deshalb gemeinsam am Boot, spart Kraft und macht Helfer auf euch aufmerksam.

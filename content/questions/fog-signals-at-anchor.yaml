@@ -9,12 +9,12 @@
   soundSignal: [bell]
 
 - number: 123
-  text: Diese beiden Klänge folgen im Nebel jede Minute direkt aufeinander. Was liegt vor dir?
-  correct: Ein Ankerlieger ab 100 m Länge.
+  text: Diese beiden Klänge folgen im Nebel jede Minute direkt aufeinander. Von wem stammen sie?
+  correct: Von einem Ankerlieger ab 100 m Länge.
   distractors:
-    - Ein Ankerlieger unter 100 m Länge.
-    - Ein Schleppverband über 200 m Länge.
-    - Ein Fischer beim Einholen der Netze.
+    - Von einem Ankerlieger unter 100 m Länge.
+    - Von einem Fischer beim Einholen der Netze.
+    - Von einem Schleppverband über 200 m Länge.
   explanation: Ab 100 m Länge läutet ein Ankerlieger vorn die Glocke und schlägt gleich danach achtern den Gong. So hörst du, wo das Schiff anfängt und endet.
   soundSignal: [bell, gong]
 

@@ -8,12 +8,12 @@
   explanation: Ein langer Ton ist das Nebelsignal eines Maschinenfahrzeugs, das sich durchs Wasser bewegt. Liegt es gestoppt, gibt es zwei lange Töne.
 
 - number: 117
-  text: Im Nebel hörst du regelmäßig zwei lange Töne (▬▬). Was schließt du daraus?
-  correct: Ein Maschinenfahrzeug treibt mit gestoppter Maschine.
+  text: Im Nebel hörst du alle zwei Minuten zwei lange Töne (▬▬). Was schließt du daraus?
+  correct: Ein Maschinenfahrzeug macht keine Fahrt durchs Wasser.
   distractors:
     - Ein Maschinenfahrzeug macht Fahrt durchs Wasser.
-    - Ein Maschinenfahrzeug liegt in der Nähe vor Anker.
-    - Ein Maschinenfahrzeug schleppt einen Anhang.
+    - Ein Maschinenfahrzeug hat einen Anhang im Schlepp.
+    - Ein Segelfahrzeug macht keine Fahrt durchs Wasser.
   explanation: Zwei lange Töne gibt ein Maschinenfahrzeug, das zwar in Fahrt ist, aber gestoppt hat und sich nicht mehr durchs Wasser bewegt.
 
 - number: 118

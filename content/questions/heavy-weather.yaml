@@ -18,11 +18,11 @@
 
 - number: 275
   text: Sturm ist angesagt. Du stellst den Verschlusszustand her und zurrst alles Lose fest. Was gehört noch zur Vorbereitung?
-  correct: Westen anlegen, Rettungsmittel bereithalten, wenn nötig Schutzhafen anlaufen.
+  correct: Westen anlegen, Rettungsmittel bereithalten, wenn nötig einen Schutzhafen anlaufen.
   distractors:
-    - Westen griffbereit legen, Seenotsignale vorbereiten und auf jeden Fall Kurs halten.
+    - Westen griffbereit legen, Rettungsmittel bereithalten, wenn nötig einen Schutzhafen anlaufen.
+    - Westen anlegen, Seenotsignale vorbereiten und auf jeden Fall den Kurs halten.
     - Westen griffbereit legen und Radar, Ruder und Funk mit je einer Person besetzen.
-    - Westen anlegen, die Rettungsinsel aufblasen und hinter dem Boot herschleppen.
   explanation: Vor schwerem Wetter machst du das Boot dicht und sicherst alles Lose. Rettungswesten werden angelegt, nicht nur bereitgelegt. Wenn nötig und möglich, läufst du einen Schutzhafen an.
 
 - number: 278

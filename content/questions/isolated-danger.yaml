@@ -1,10 +1,10 @@
 - number: 208
   text: Eines dieser Zeichen liegt auf deinem Kurs. Wie kommst du vorbei?
-  correct: Mit Abstand auf beliebiger Seite; es ist eine Einzelgefahr.
+  correct: Mit Abstand auf beliebiger Seite; es ist eine Einzelgefahrenstelle.
   distractors:
-    - Dicht daneben auf beliebiger Seite; es ist die Fahrwassermitte.
-    - Nur auf der Nordseite; die Gefahr liegt südlich davon.
-    - Nur auf der Südseite; die Gefahr liegt nördlich davon.
+    - Dicht daneben auf beliebiger Seite; es bezeichnet die Fahrwassermitte.
+    - Nur auf der Südseite; die Gefahrenstelle liegt nördlich davon.
+    - Nur auf der Nordseite; die Gefahrenstelle liegt südlich davon.
   explanation: Schwarz mit rotem Band und zwei schwarzen Bällen markiert eine Einzelgefahrenstelle. Sie ist eng begrenzt und lässt sich an allen Seiten passieren.
 
 - number: 209

@@ -1,10 +1,10 @@
 - number: 62
-  text: An Deck ist kein schattiger Platz für die Gasflasche frei. Wo darf sie stattdessen stehen?
-  correct: In einem eigenen, dichten Kasten mit Öffnung am Boden nach außenbords.
+  text: Du bringst eine Gasflasche an Bord. Wo bewahrst du sie auf?
+  correct: Schattig an Deck, sonst im Gaskasten mit Öffnung unten nach außenbords.
   distractors:
-    - In einem eigenen, dichten Kasten mit Öffnung im Deckel nach außenbords.
-    - In einem eigenen, dichten Kasten mit Öffnung am Boden zur Bilge.
-    - In einem kühlen Stauraum tief im Schiff, nahe am Kocher.
+    - Schattig an Deck, sonst im Gaskasten mit Öffnung oben nach außenbords.
+    - Kühl tief im Schiff, sonst im Gaskasten mit Öffnung unten nach außenbords.
+    - Schattig an Deck, sonst im Gaskasten mit Öffnung unten zur Bilge.
   explanation: Gasflaschen stehen am besten sonnengeschützt an Deck, sonst in einem eigenen, abgeschlossenen Raum. Weil das Gas absinkt, braucht er in Bodenhöhe eine Öffnung nach außenbords.
 
 - number: 63
@@ -20,9 +20,9 @@
   text: Unter Deck riecht es nach Gas. Wie reagierst du?
   correct: Gas abdrehen, lüften, Finger weg von Schaltern, Funk und Handy.
   distractors:
-    - Gas abdrehen, lüften, aus der Kajüte per Handy Hilfe rufen.
+    - Leitung entleeren, lüften, Finger weg von Schaltern, Funk und Handy.
     - Gas abdrehen, den elektrischen Lüfter einschalten, nicht funken.
-    - Die Leitung leer brennen, lüften, Finger weg von Funk und Handy.
+    - Gas abdrehen, lüften, aus der Kajüte per Handy Hilfe rufen.
   explanation: Stoppe zuerst die Gaszufuhr und lüfte gründlich. Elektrische Schalter, Funkgerät und Mobiltelefon bleiben tabu, denn schon ein kleiner Funke kann das Gemisch zünden.
 
 - number: 65

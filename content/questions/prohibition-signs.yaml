@@ -26,7 +26,7 @@
   explanation: Die durchgestrichenen Wellen meinen die Wellen deines eigenen Bootes. Sog und Wellenschlag können Ufer, Anlagen und festgemachte Boote beschädigen.
 
 - number: 22
-  text: Was verbietet diese Tafel, und für wen gilt sie?
+  text: Was verbietet diese Tafel, und wem?
   correct: Das Ankern, und zwar jedem Fahrzeug.
   distractors:
     - Das Ankern, aber nur Fahrzeugen ab 12 m.

@@ -44,12 +44,12 @@
   explanation: Ball-Rhombus-Ball zeigt ein manövrierbehindertes Fahrzeug, hier bei Bagger- oder Unterwasserarbeiten. Zwei Bälle markieren die Seite mit dem Hindernis, zwei Rhomben die Passierseite.
 
 - number: 149
-  text: Im Fahrwasser begegnet dir nachts dieser Bagger. Was gilt?
-  correct: Er macht Fahrt durchs Wasser, behindert nicht; ich passiere rechts.
+  text: Im Fahrwasser begegnet dir nachts dieser Bagger. Was erkennst du, und wo passierst du ihn?
+  correct: Fahrt durchs Wasser, keine Behinderung; ich fahre rechts vorbei.
   distractors:
-    - Er macht Fahrt durchs Wasser, behindert nicht; ich passiere links.
-    - Er macht keine Fahrt durchs Wasser, behindert nicht; ich passiere rechts.
-    - Er macht Fahrt durchs Wasser und sperrt beide Seiten; ich warte.
+    - Fahrt durchs Wasser, keine Behinderung; ich wähle die Seite frei.
+    - Fahrt durchs Wasser, Behinderung rechts; ich fahre links vorbei.
+    - Keine Fahrt durchs Wasser, keine Behinderung; ich fahre rechts vorbei.
   explanation: 'Grün über Grün auf beiden Seiten heißt: Der manövrierbehinderte Bagger behindert die Schifffahrt nicht. Du bleibst in Fahrtrichtung rechts. Die Seitenlichter zeigen Fahrt durchs Wasser.'
 
 - number: 150

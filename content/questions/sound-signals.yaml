@@ -30,8 +30,8 @@
   correct: Mit einem langen Ton (▬).
   distractors:
     - Mit einem kurzen Ton (●).
-    - Mit zwei langen Tönen (▬▬).
     - Mit kurz, lang (●▬).
+    - Mit lang, kurz (▬●).
   explanation: Ein langer Ton bedeutet „Achtung“. Du gibst ihn beim Einlaufen in Häfen und Fahrwasser, wenn der Verkehr es nötig macht.
 
 - number: 186

@@ -32,4 +32,4 @@
     - Du sollst ihm folgen.
     - Du sollst Abstand halten.
     - Du sollst umkehren.
-  explanation: Die gelb-schwarz gevierte Flagge ist der Buchstabe L des Internationalen Signalbuchs. Mit ihr fordern Behördenfahrzeuge zum Anhalten auf.
+  explanation: Die Flagge mit zwei gelben und zwei schwarzen Feldern ist der Buchstabe L des Internationalen Signalbuchs. Mit ihr fordern Behördenfahrzeuge zum Anhalten auf.

@@ -1,10 +1,10 @@
 - number: 16
-  text: Von einem Tanker hörst du immer wieder dieses Signal. Was tust du?
-  correct: Ich verlasse sofort den Gefahrenbereich.
+  text: Von einem Schiff hörst du immer wieder diese Tonfolge. Was ist das, und was tust du?
+  correct: Das Bleib-weg-Signal; ich entferne mich sofort.
   distractors:
-    - Ich fahre hin und biete meine Hilfe an.
-    - Ich stoppe auf und warte auf Anweisungen.
-    - Ich behalte Kurs und Geschwindigkeit bei.
+    - Das Gefahr- und Warnsignal; ich stoppe sofort auf.
+    - Ein Seenotsignal; ich fahre hin und helfe.
+    - Das Signal eines Ankerliegers; ich passiere langsam.
   explanation: Kurz-lang in ständiger Folge ist das Bleib-weg-Signal. Gefährliche Güter können austreten oder explodieren, deshalb musst du sofort weg.
   soundSignal: [short, long, short, long, short, long, short, long, short, long]
 
@@ -32,8 +32,8 @@
   correct: Ich gefährde ein anderes Fahrzeug, oder es gefährdet mich.
   distractors:
     - Ich möchte ein anderes Fahrzeug an Steuerbord überholen.
+    - Ich bin manövrierunfähig, auch wenn niemand gefährdet ist.
     - Ich brauche die Hilfe eines anderen Fahrzeugs.
-    - Ich laufe vor einem anderen Fahrzeug ein.
   explanation: Das Signal warnt vor einer Gefährdung zwischen Fahrzeugen. Es gilt in beide Richtungen, gleich von wem die Gefahr ausgeht.
 
 - number: 172

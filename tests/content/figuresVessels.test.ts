@@ -50,6 +50,12 @@ describe('vessel figures', () => {
     );
   });
 
+  it('distinguishes the aft masthead light from the stern light', () => {
+    expect(figures[92]?.description).toBe(
+      'Ein Fahrzeug bei Nacht. Von vorn nach achtern: Topplicht Weiß; an Steuerbord Seitenlicht Grün; an Backbord Seitenlicht Rot; Topplicht Weiß; Hecklicht Weiß.',
+    );
+  });
+
   it('describes day shapes from top to bottom', () => {
     expect(figures[104]?.description).toBe(
       'Ein Fahrzeug am Tag. Es zeigt: schwarzer Ball, darunter schwarzer Rhombus, darunter schwarzer Ball.',

@@ -89,7 +89,7 @@ export function drawVesselOverviews(): Record<string, string> {
     'not-under-command': createDiagram(
       132,
       [
-        createNightCell('not-under-command-stopped', 'Ohne Fahrt d. Wasser', 'Rot über Rot'),
+        createNightCell('not-under-command-stopped', 'Rot über Rot', 'ohne Fahrt durchs Wasser'),
         createDayCell('not-under-command-stopped', 'Am Tag', 'Zwei Bälle'),
       ],
       [
@@ -103,15 +103,15 @@ export function drawVesselOverviews(): Record<string, string> {
     'restricted-manoeuvrability': createDiagram(
       116,
       [
-        createNightCell('restricted-stopped', 'Ohne Fahrt d. Wasser', 'Rot-Weiß-Rot'),
+        createNightCell('restricted-stopped', 'Rot-Weiß-Rot', 'ohne Fahrt durchs Wasser'),
         createDayCell('restricted-stopped', 'Am Tag', 'Ball, Rhombus, Ball'),
       ],
       [
-        createNightCell('restricted-making-way', 'Mit Fahrt d. Wasser', 'dazu alle Fahrtlichter'),
-        createNightCell('dredger-passable', 'Bagger, beidseitig frei', 'Grün an beiden Seiten'),
+        createNightCell('restricted-making-way', 'Dazu Fahrtlichter', 'bei Fahrt durchs Wasser'),
+        createNightCell('dredger-passable', 'Bagger, beidseitig Grün', 'Rechts passieren'),
       ],
       [
-        createNightCell('dredger-obstructing', 'Bagger, einseitig frei', 'Bei Grün passieren'),
+        createNightCell('dredger-obstructing', 'Bagger, Grün und Rot', 'Bei Grün passieren'),
         createDayCell('dredger-obstructing', 'Bagger am Tag', 'Bei Rhomben passieren'),
       ],
     ),
@@ -139,7 +139,7 @@ export function drawVesselOverviews(): Record<string, string> {
       140,
       [
         createNightCell('trawler-under-50-stopped', 'Trawler', 'Grün über Weiß'),
-        createNightCell('trawler-over-50', 'Ab 50 m, mit Fahrt', 'dazu Topp-, Seiten-', 'und Hecklicht'),
+        createNightCell('trawler-over-50', 'Trawler ab 50 m', 'mit Topplicht, hier bei', 'Fahrt durchs Wasser'),
       ],
       [
         createNightCell('fishing-stopped', 'Andere Fischer', 'Rot über Weiß'),

@@ -142,7 +142,7 @@ function drawSpecialMarkFigures(): QuestionFigures {
         271: drawBuoy({ body: 'sparBuoy', ...prohibitedArea }),
         326: drawBuoy({ body: 'pole', ...prohibitedArea }),
       },
-      'Zwei beschriftete gelbe Tonnen mit rotem Kreuz, dazu eine Spierentonne und eine Stange in Gelb mit rotem Band. Toppzeichen: ein liegendes gelbes Kreuz.',
+      'Zwei beschriftete gelbe Tonnen, eine mit rotem Kreuz, eine mit senkrechtem rotem Streifen, dazu eine Spierentonne und eine Stange in Gelb mit rotem Band. Toppzeichen: ein liegendes gelbes Kreuz.',
     ),
   };
 }

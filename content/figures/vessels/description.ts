@@ -17,7 +17,7 @@ const SHAPE_NAMES = {
 } as const;
 
 function getSidePrefix([, , z]: Position): string {
-  if (z === 0) return 'mittig ';
+  if (z === 0) return '';
   return z > 0 ? 'an Steuerbord ' : 'an Backbord ';
 }
 
@@ -28,16 +28,15 @@ function describeStacks<Signal extends Light | DayShape>(
 ): string {
   const ordered = orderBy(signals, [({ position }) => position[0], ({ position }) => position[1]], ['desc', 'desc']);
   const stacks = Object.values(groupBy(ordered, ({ position }) => `${position[0]},${position[2]}`));
-  const hasSideSignals = signals.some(({ position }) => position[2] !== 0);
-  const phrases = stacks.map(
-    (stack) => (hasSideSignals && stack[0] ? getSidePrefix(stack[0].position) : '') + describeStack(stack),
-  );
+  const phrases = stacks.map((stack) => (stack[0] ? getSidePrefix(stack[0].position) : '') + describeStack(stack));
   return `${phrases.length > 1 ? 'Von vorn nach achtern' : 'Es zeigt'}: ${phrases.join('; ')}.`;
 }
 
 function getLightKind(light: Light): string {
   if (light.flashing) return 'Funkellicht';
-  return isAllRoundLight(light) ? 'Rundumlicht' : 'Sektorenlicht';
+  if (isAllRoundLight(light)) return 'Rundumlicht';
+  // The name of the yellow towing light would reveal the vessel type.
+  return light.colour === 'yellow' ? 'Sektorenlicht' : light.name;
 }
 
 function describeLightStack(stack: Light[]): string {
