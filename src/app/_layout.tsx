@@ -18,6 +18,9 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="practice" />
+          <Stack.Screen name="exam/sheet/[sheetNumber]" />
+          <Stack.Screen name="exam/run" />
+          <Stack.Screen name="exam/result/[attemptId]" />
           <Stack.Screen name="lights/index" />
           {/* The swipe-back gesture would compete with the drag that orbits the vessel. */}
           <Stack.Screen name="lights/[scenarioId]" options={{ gestureEnabled: false }} />

@@ -1,9 +1,11 @@
 import { chartworkStore } from '@/chartwork/hooks/useChartwork';
 import { contentUpdateStore } from '@/content/updates/hooks/useContentUpdate';
+import { examSessionStore } from '@/exam/hooks/useExamSession';
 import { feedbackDraftsStore } from '@/feedback/hooks/useFeedbackDrafts';
 import { feedbackInputStore } from '@/feedback/hooks/useFeedbackInput';
 import { preferencesStore } from '@/preferences/hooks/usePreferences';
 import { entitlementStore } from '@/premium/hooks/useEntitlement';
+import { examHistoryStore } from '@/progress/hooks/useExamHistory';
 import { progressStore } from '@/progress/hooks/useProgress';
 import type { PersistentStore } from '@/storage/persistentStore';
 
@@ -11,6 +13,8 @@ import type { PersistentStore } from '@/storage/persistentStore';
 export const PERSISTENT_STORES: PersistentStore[] = [
   preferencesStore,
   progressStore,
+  examSessionStore,
+  examHistoryStore,
   entitlementStore,
   contentUpdateStore,
   feedbackDraftsStore,

@@ -1,4 +1,5 @@
 import { loadContent, startContentUpdates } from '@/content/updates/contentUpdates';
+import { startExamTracking } from '@/exam/examTracking';
 import { startFeedbackDelivery } from '@/feedback/delivery';
 import { startEntitlementVerification } from '@/premium/verification';
 import { startReminderScheduling } from '@/reminders/scheduling';
@@ -19,6 +20,7 @@ export async function startApplication(services: Services): Promise<() => void> 
     startWriteQueue(services.storage, PERSISTENT_STORES),
     startTimeTracking(services),
     startConnectivityTracking(services),
+    startExamTracking(services),
     startContentUpdates(services),
     startFeedbackDelivery(services),
     startEntitlementVerification(services),

@@ -66,7 +66,12 @@ export function DailyGoalHero(): ReactNode {
           {streakDays > 0 && (
             <Row style={styles.streak}>
               <Icon name="flame" size={18} color="onBrandHighlight" />
-              <Text variant="secondaryStrong" color="onBrandHighlight" style={styles.streakText}>
+              <Text
+                variant="secondaryStrong"
+                color="onBrandHighlight"
+                maxFontSizeMultiplier={1.6}
+                style={styles.streakText}
+              >
                 {streakDays === 1 ? '1 Lerntag' : `${streakDays} Tage in Folge`}
               </Text>
             </Row>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ContentUpdateBanner } from '@/content/updates/components/ContentUpdateBanner';
+import { AttemptNotice } from '@/exam/components/AttemptNotice';
 import { PremiumBanner } from '@/premium/components/PremiumBanner';
 import { useIsOnline } from '@/services/connectivity';
 import { Icon } from '@/ui/Icon';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactNode {
         />
       }
     >
+      <AttemptNotice />
       <DailyGoalHero />
       <ContentUpdateBanner />
       <HomeTiles />

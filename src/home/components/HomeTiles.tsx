@@ -1,28 +1,30 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useContent } from '@/content/hooks/useContent';
-import { FREE_SHEET_NUMBER, isResourceAllowed } from '@/premium/access';
-import { useAccess } from '@/premium/hooks/useAccess';
-import { useProgress } from '@/progress/hooks/useProgress';
-import { summarizeLevels } from '@/progress/levelSummary';
-import { filterBookmarked, filterWrongList } from '@/progress/questionFilters';
 import { TouchableCard } from '@/ui/Card';
-import { formatCount } from '@/ui/format';
-import { Icon, IconBadge, type IconName } from '@/ui/Icon';
+import { Icon, IconBadge } from '@/ui/Icon';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-type TileProps = { icon: IconName; title: string; subtitle: string; href: Href; isLocked?: boolean };
+import { type HomeDestination, useHomeDestinations } from '../hooks/useHomeDestinations';
 
-function Tile({ icon, title, subtitle, href, isLocked = false }: TileProps): ReactNode {
+/** Below this width, divided by the font scale, "Schwachstellen" no longer fits half a row. */
+const MIN_GRID_WIDTH = 345;
+
+function LockIcon(): ReactNode {
+  return <Icon name="lock-closed" size={18} color="textSecondary" />;
+}
+
+function Tile({ icon, title, subtitle, href, isLocked }: HomeDestination): ReactNode {
   return (
     <TouchableCard label={`${title}, ${subtitle}`} onPress={() => router.navigate(href)} style={styles.tile}>
       <Row isSpread style={styles.icons}>
         <IconBadge name={icon} />
-        {isLocked && <Icon name="lock-closed" size={18} color="textSecondary" />}
+        {isLocked && <LockIcon />}
       </Row>
       <Text variant="bodyStrong">{title}</Text>
       <Text variant="secondary" color="textSecondary">
@@ -33,45 +35,27 @@ function Tile({ icon, title, subtitle, href, isLocked = false }: TileProps): Rea
 }
 
 export function HomeTiles(): ReactNode {
-  const { questions, sheets } = useContent();
-  const { cards } = useProgress();
-  const access = useAccess();
-  const isSearchLocked = !isResourceAllowed(access, { kind: 'search' });
-  const wrongCount = filterWrongList(questions, cards).length;
+  const destinations = useHomeDestinations();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_GRID_WIDTH) {
+    return (
+      <ListGroup>
+        {destinations.map(({ href, isLocked, ...rowProps }) => (
+          <ListRow
+            key={rowProps.title}
+            {...rowProps}
+            trailing={isLocked ? <LockIcon /> : undefined}
+            onPress={() => router.navigate(href)}
+          />
+        ))}
+      </ListGroup>
+    );
+  }
   return (
     <View style={styles.grid}>
-      <Tile
-        icon="albums"
-        title="Üben"
-        subtitle={`${summarizeLevels(questions, cards).secureCount} von ${questions.length} sicher`}
-        href="/topics"
-      />
-      <Tile
-        icon="fitness"
-        title="Schwachstellen"
-        subtitle={wrongCount > 0 ? formatCount(wrongCount, 'offener Fehler', 'offene Fehler') : 'Gezielt festigen'}
-        href="/practice?mode=weakSpots"
-      />
-      <Tile
-        icon="stopwatch"
-        title="Prüfung"
-        subtitle={access.isPremium ? `${sheets.length} Bögen` : `Bogen ${FREE_SHEET_NUMBER} ist gratis`}
-        href="/exams"
-      />
-      <Tile
-        icon="bookmark"
-        title="Listen"
-        subtitle={`${filterBookmarked(questions, cards).length} gemerkt`}
-        href="/lists"
-      />
-      <Tile icon="book" title="Wiki" subtitle="Mit Merksätzen" href="/wiki" />
-      <Tile
-        icon="search"
-        title="Suche"
-        subtitle={isSearchLocked ? 'Mit Premium' : 'Fragen und Wiki'}
-        href="/search"
-        isLocked={isSearchLocked}
-      />
+      {destinations.map((destination) => (
+        <Tile key={destination.title} {...destination} />
+      ))}
     </View>
   );
 }

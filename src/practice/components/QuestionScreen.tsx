@@ -1,6 +1,5 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type LayoutChangeEvent, type LayoutRectangle, type ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { getQuestionNumber } from '@/content/content';
 import { useContent } from '@/content/hooks/useContent';
@@ -30,7 +29,6 @@ type QuestionScreenProps = {
 export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }: QuestionScreenProps): ReactNode {
   const { question, answerOrder, answer } = step;
   const topicTitle = useContent().topicsById.get(question.topicId)?.title;
-  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const optionLayouts = useRef<LayoutRectangle[]>([]);
 
@@ -41,7 +39,7 @@ export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }:
     const layout = optionLayouts.current[answerOrder.indexOf(question.correctIndex)];
     if (!answer || isStepCorrect(step) || !layout) return;
     const offsetToShowBottom = layout.y + layout.height + spacing.lg - nativeEvent.layout.height;
-    scrollRef.current?.scrollTo({ y: Math.max(Math.min(offsetToShowBottom, layout.y), 0), animated: !isMotionReduced });
+    scrollRef.current?.scrollTo({ y: Math.max(Math.min(offsetToShowBottom, layout.y), 0), animated: false });
   }
 
   return (

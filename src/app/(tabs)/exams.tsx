@@ -1,0 +1,1 @@
+export { ExamPickerScreen as default } from '@/exam/components/ExamPickerScreen';

@@ -1,0 +1,1 @@
+export { ExamRunScreen as default } from '@/exam/components/ExamRunScreen';

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SheetRulesScreen } from '@/exam/components/SheetRulesScreen';
+import { examVariantSchema } from '@/progress/passRule';
+
+export default function SheetRoute(): ReactNode {
+  const { sheetNumber, variant } = useLocalSearchParams();
+  return (
+    <SheetRulesScreen sheetNumber={Number(sheetNumber)} requestedVariant={examVariantSchema.safeParse(variant).data} />
+  );
+}
