@@ -14,7 +14,14 @@ export type PracticeSource =
   | { kind: 'topic'; topicId: string }
   | { kind: 'selection'; questionIds: string[] };
 
-type SelectionInput = { content: Content; cards: Cards; holdsInlandLicence: boolean; getRandomNumber: () => number };
+type SelectionInput = {
+  content: Content;
+  cards: Cards;
+  holdsInlandLicence: boolean;
+  getRandomNumber: () => number;
+  /** Orders the candidates of a recommended session. */
+  sortRecommended: (questions: Question[]) => Question[];
+};
 
 /** Reads the route parameters `ids`, `topicId` and `mode`. */
 export function parsePracticeSource({
@@ -38,7 +45,7 @@ export function sortByWeakness(questions: Question[], cards: Cards): Question[] 
 
 /** The questions of a new session, in the order they are asked. */
 export function selectSessionQuestions(source: PracticeSource, input: SelectionInput): Question[] {
-  const { content, cards, holdsInlandLicence, getRandomNumber } = input;
+  const { content, cards, holdsInlandLicence, getRandomNumber, sortRecommended } = input;
   if (source.kind === 'selection') return findQuestions(content, source.questionIds);
 
   const candidates =
@@ -46,5 +53,8 @@ export function selectSessionQuestions(source: PracticeSource, input: SelectionI
       ? content.questions.filter((question) => question.topicId === source.topicId)
       : filterRelevantQuestions(content.questions, cards, holdsInlandLicence);
   // Neighbours in the catalogue give each other away, so ties are broken at random.
-  return sortByWeakness(shuffleItems(candidates, getRandomNumber), cards).slice(0, SESSION_SIZE);
+  const shuffledCandidates = shuffleItems(candidates, getRandomNumber);
+  const sortedCandidates =
+    source.kind === 'recommended' ? sortRecommended(shuffledCandidates) : sortByWeakness(shuffledCandidates, cards);
+  return sortedCandidates.slice(0, SESSION_SIZE);
 }

@@ -7,14 +7,13 @@ import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
-import { usePracticeSession } from '../hooks/usePracticeSession';
-import type { PracticeSource } from '../practiceSource';
+import { type PracticeOptions, usePracticeSession } from '../hooks/usePracticeSession';
 import { getCurrentStep, summarizeSession } from '../session';
 import { QuestionScreen } from './QuestionScreen';
 import { SummaryScreen } from './SummaryScreen';
 
-export function PracticeScreen({ source }: { source: PracticeSource }): ReactNode {
-  const { session, selectAnswer, showNextStep, restartSession } = usePracticeSession(source);
+export function PracticeScreen(options: PracticeOptions): ReactNode {
+  const { session, selectAnswer, showNextStep, restartSession } = usePracticeSession(options);
   const isQuestionAllowed = isResourceAllowed(useAccess(), { kind: 'question' });
   const step = getCurrentStep(session);
 

@@ -20,6 +20,12 @@ import { advanceSession, answerStep, createSession, getCurrentStep, type Session
 type SessionState = { session: Session };
 type SessionServices = Pick<Services, 'clock' | 'getRandomNumber'>;
 
+export type PracticeOptions = {
+  source: PracticeSource;
+  /** Orders a recommended session. The route supplies it, because practice does not import readiness. */
+  sortRecommended: (questions: Question[], now: Date) => Question[];
+};
+
 type PracticeSession = {
   session: Session;
   selectAnswer: (answerIndex: number) => void;
@@ -27,12 +33,16 @@ type PracticeSession = {
   restartSession: (questions: Question[]) => void;
 };
 
-function createSessionState(source: PracticeSource, { getRandomNumber }: SessionServices): SessionState {
+function createSessionState(
+  { source, sortRecommended }: PracticeOptions,
+  { clock, getRandomNumber }: SessionServices,
+): SessionState {
   const questions = selectSessionQuestions(source, {
     content: getContent(),
     cards: getProgress().cards,
     holdsInlandLicence: getPreferences().holdsInlandLicence,
     getRandomNumber,
+    sortRecommended: (candidates) => sortRecommended(candidates, clock.getCurrentTime()),
   });
   return proxy({ session: ref(createSession(questions, getRandomNumber)) });
 }
@@ -61,9 +71,9 @@ function submitAnswer(state: SessionState, selectedIndex: number, { clock, getRa
 }
 
 /** Each practice screen owns its session, because an article can open a second one above it. */
-export function usePracticeSession(source: PracticeSource): PracticeSession {
+export function usePracticeSession(options: PracticeOptions): PracticeSession {
   const services = useServices();
-  const [state] = useState(() => createSessionState(source, services));
+  const [state] = useState(() => createSessionState(options, services));
   useEffect(() => acquireContentLock(), []);
   return {
     session: useSnapshot(state, { sync: true }).session as Session,

@@ -1,0 +1,111 @@
+import { sumBy } from 'es-toolkit';
+
+import { getCard } from '@/progress/cardBox';
+import { getSheetQuestionIds } from '@/progress/passRule';
+
+import {
+  getCorrectProbability,
+  getElapsedDays,
+  getMemoryState,
+  getStateAfterCorrect,
+  type MemoryState,
+  RELEARNED_STATE,
+} from './forgettingCurve';
+import type { ReadinessInput } from './readiness';
+
+/** Bounds the cost of a projection. Beyond it, one step covers several days. */
+const MAX_STEP_COUNT = 16;
+
+/** Questions with the same state and a similar age. Projecting cohorts makes the cost independent of the catalogue. */
+export type Cohort = {
+  state: MemoryState;
+  /** Days from now, negative in the past. */
+  lastAnswerDay: number;
+  /** Fractional, because the projection follows expected values. */
+  questionCount: number;
+  /** How often these questions appear on the sheets in total. */
+  appearanceCount: number;
+};
+
+type Schedule = { dayCount: number; dailyGoal: number; answeredToday: number };
+
+/** Adds `cohort` to the entry with its state and age class, or creates that entry. */
+function mergeCohort(cohortsByKey: Map<number, Cohort>, cohort: Cohort, ageClass = 0): void {
+  const key = ageClass * 100 + cohort.state.streak * 2 + Number(cohort.state.wasMissed);
+  const existingCohort = cohortsByKey.get(key);
+  if (!existingCohort) {
+    cohortsByKey.set(key, cohort);
+    return;
+  }
+  existingCohort.questionCount += cohort.questionCount;
+  existingCohort.appearanceCount += cohort.appearanceCount;
+  const share = cohort.questionCount / existingCohort.questionCount;
+  existingCohort.lastAnswerDay += (cohort.lastAnswerDay - existingCohort.lastAnswerDay) * share;
+}
+
+export function groupIntoCohorts({ content, cards, variant, now }: ReadinessInput): Cohort[] {
+  const appearanceCounts = new Map<string, number>();
+  for (const sheet of content.sheets) {
+    for (const questionId of getSheetQuestionIds(sheet, variant)) {
+      appearanceCounts.set(questionId, (appearanceCounts.get(questionId) ?? 0) + 1);
+    }
+  }
+  const cohortsByKey = new Map<number, Cohort>();
+  appearanceCounts.forEach((appearanceCount, questionId) => {
+    const card = getCard(cards, questionId);
+    const elapsedDays = getElapsedDays(card, now);
+    const cohort = { state: getMemoryState(card), lastAnswerDay: -elapsedDays, questionCount: 1, appearanceCount };
+    mergeCohort(cohortsByKey, cohort, Math.round(Math.log2(1 + elapsedDays)));
+  });
+  return [...cohortsByKey.values()];
+}
+
+function getCohortProbability({ state, lastAnswerDay }: Cohort, day: number): number {
+  return getCorrectProbability(state, day - lastAnswerDay);
+}
+
+function scaleCohort(cohort: Cohort, share: number, state: MemoryState, lastAnswerDay: number): Cohort {
+  const { questionCount, appearanceCount } = cohort;
+  return { state, lastAnswerDay, questionCount: questionCount * share, appearanceCount: appearanceCount * share };
+}
+
+/** The cohorts after `answerCount` answers on `day`, spent on the weakest questions first. */
+function projectPractice(cohorts: Cohort[], day: number, answerCount: number): Cohort[] {
+  const rankedCohorts = cohorts
+    .map((cohort) => ({ cohort, probability: getCohortProbability(cohort, day) }))
+    .sort((first, second) => first.probability - second.probability);
+  const waitingCohorts: Cohort[] = [];
+  const practisedCohorts = new Map<number, Cohort>();
+  let remainingAnswers = answerCount;
+  for (const { cohort, probability } of rankedCohorts) {
+    if (remainingAnswers <= 0) {
+      waitingCohorts.push(cohort);
+      continue;
+    }
+    // A mistake costs a second answer, because the session repeats the question.
+    const cohortAnswers = cohort.questionCount * (2 - probability);
+    const share = Math.min(remainingAnswers / cohortAnswers, 1);
+    remainingAnswers -= cohortAnswers;
+    mergeCohort(practisedCohorts, scaleCohort(cohort, share * probability, getStateAfterCorrect(cohort.state), day));
+    mergeCohort(practisedCohorts, scaleCohort(cohort, share * (1 - probability), RELEARNED_STATE, day));
+    if (share < 1) waitingCohorts.push(scaleCohort(cohort, 1 - share, cohort.state, cohort.lastAnswerDay));
+  }
+  return [...waitingCohorts, ...practisedCohorts.values()];
+}
+
+/** Mean probability of a correct answer in an exam `dayCount` days from now, if the goal is met on each day before. */
+export function projectCorrectProbability(cohorts: Cohort[], { dayCount, dailyGoal, answeredToday }: Schedule): number {
+  const stepCount = Math.min(dayCount, MAX_STEP_COUNT);
+  const stepDays = dayCount / stepCount;
+  let projectedCohorts = cohorts;
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+    const middleDay = stepIndex * stepDays + (stepDays - 1) / 2;
+    const usedAnswers = stepIndex === 0 ? Math.min(answeredToday, dailyGoal) : 0;
+    projectedCohorts = projectPractice(projectedCohorts, middleDay, dailyGoal * stepDays - usedAnswers);
+  }
+  const expectedCorrect = sumBy(
+    projectedCohorts,
+    (cohort) => cohort.appearanceCount * getCohortProbability(cohort, dayCount),
+  );
+  return expectedCorrect / sumBy(cohorts, (cohort) => cohort.appearanceCount);
+}

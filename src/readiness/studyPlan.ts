@@ -1,0 +1,58 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { range } from 'es-toolkit';
+
+import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/preferences/hooks/usePreferences';
+
+import { groupIntoCohorts, projectCorrectProbability } from './projection';
+import { getPassProbability, type ReadinessInput, TARGET_READINESS } from './readiness';
+
+/** A later exam is planned as if it were this many days away. */
+const MAX_PLANNED_DAYS = 180;
+const GOAL_STEP = 5;
+
+export type StudyPlan =
+  | { kind: 'past' }
+  | { kind: 'today' }
+  /** `isReachable` is false if even the highest daily goal falls short of the target. */
+  | { kind: 'upcoming'; dayCount: number; suggestedGoal: number; isReachable: boolean };
+
+type StudyPlanInput = ReadinessInput & {
+  /** Local date as YYYY-MM-DD. */
+  examDate: string;
+  answeredToday: number;
+};
+
+/** Binary search for the first of the ascending `goals` that is sufficient. */
+function findLowestGoal(goals: number[], isSufficient: (goal: number) => boolean): number | undefined {
+  let lowIndex = 0;
+  let highIndex = goals.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isSufficient(goals[middleIndex])) highIndex = middleIndex;
+    else lowIndex = middleIndex + 1;
+  }
+  return goals[lowIndex];
+}
+
+/** The lowest daily goal that reaches the target by the exam. It depends only on the present, so missed days raise it. */
+export function createStudyPlan(input: StudyPlanInput): StudyPlan {
+  const { content, variant, now, examDate, answeredToday } = input;
+  const dayCount = differenceInCalendarDays(parseISO(examDate), now);
+  if (dayCount < 0) return { kind: 'past' };
+  if (dayCount === 0) return { kind: 'today' };
+
+  const cohorts = groupIntoCohorts(input);
+  const goals = range(MIN_DAILY_GOAL, MAX_DAILY_GOAL + 1, GOAL_STEP);
+  const lowestGoal = findLowestGoal(goals, (dailyGoal) => {
+    const schedule = { dayCount: Math.min(dayCount, MAX_PLANNED_DAYS), dailyGoal, answeredToday };
+    const probability = projectCorrectProbability(cohorts, schedule);
+    // With one probability for all questions, every sheet gives the same result.
+    return getPassProbability([content.sheets[0]], variant, () => probability) >= TARGET_READINESS;
+  });
+  return {
+    kind: 'upcoming',
+    dayCount,
+    suggestedGoal: lowestGoal ?? MAX_DAILY_GOAL,
+    isReachable: lowestGoal !== undefined,
+  };
+}
