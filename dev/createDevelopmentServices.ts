@@ -8,6 +8,7 @@ import { createHttpBackend } from '@/services/backend';
 import { createDeviceContentFiles } from '@/services/contentFiles';
 import { createDeviceNetwork } from '@/services/deviceNetwork';
 import type { Network, Services } from '@/services/services';
+import { createDeviceSoundPlayer } from '@/services/soundPlayer';
 import type { KeyValueStorage } from '@/storage/record';
 
 import { getFakeBackendUrl } from './backend/fakeBackendUrl';
@@ -59,6 +60,7 @@ export function createDevelopmentServices(): Services {
     operator: SAMPLE_OPERATOR,
     // The browser preview has no Appearance.setColorScheme.
     appearance: { applyTheme: (theme) => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme) },
+    soundPlayer: createDeviceSoundPlayer(),
     loadBundledContent,
     getRandomNumber: Math.random,
     createUuid: randomUUID,

@@ -18,6 +18,10 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="practice" />
+          <Stack.Screen name="wiki/[articleId]" />
+          <Stack.Screen name="question/[questionId]" />
+          <Stack.Screen name="lists" />
+          <Stack.Screen name="search" />
           <Stack.Screen name="exam/sheet/[sheetNumber]" />
           <Stack.Screen name="exam/run" />
           <Stack.Screen name="exam/result/[attemptId]" />

@@ -9,6 +9,7 @@ import { createDeviceContentFiles } from '@/services/contentFiles';
 import { createDeviceNetwork } from '@/services/deviceNetwork';
 import { createDeviceReminders } from '@/services/remindersAdapter';
 import type { Services } from '@/services/services';
+import { createDeviceSoundPlayer } from '@/services/soundPlayer';
 
 import { getStoreBillingModule } from '../../modules/store-billing';
 
@@ -36,6 +37,7 @@ export function createDeviceServices(): Services {
       registration: process.env.EXPO_PUBLIC_OPERATOR_REGISTRATION,
     },
     appearance: { applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme) },
+    soundPlayer: createDeviceSoundPlayer(),
     loadBundledContent,
     getRandomNumber: Math.random,
     createUuid: randomUUID,

@@ -5,6 +5,7 @@ import type { Backend } from './backend';
 import type { Billing } from './billing';
 import type { ContentFiles } from './contentFiles';
 import type { Reminders } from './reminders';
+import type { SoundPlayer } from './soundPlayer';
 
 export type Clock = { getCurrentTime(): Date };
 
@@ -40,6 +41,7 @@ export type Services = {
   reminders: Reminders;
   operator: Operator;
   appearance: SystemAppearance;
+  soundPlayer: SoundPlayer;
   /** The content that ships with the app. */
   loadBundledContent(): ContentBundle;
   /** Returns a number in [0, 1). */

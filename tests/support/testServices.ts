@@ -55,6 +55,7 @@ export function createTestServices(overrides = {}) {
     reminders: { ...createFakeReminders(remindersState), state: remindersState },
     operator: SAMPLE_OPERATOR,
     appearance: { applyTheme: jest.fn() },
+    soundPlayer: { play: jest.fn(), stop: jest.fn() },
     loadBundledContent,
     getRandomNumber: createSeededRandom(7),
     createUuid: randomUUID,

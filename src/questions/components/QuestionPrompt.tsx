@@ -5,12 +5,13 @@ import type { Question } from '@/content/schema';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
+import { QuestionSignals } from '../sound/components/QuestionSignals';
 import { QuestionFigure } from './QuestionFigure';
 
 /** Longer question texts use a smaller size, which leaves room for the answers. */
 const MAX_HEADING_LENGTH = 130;
 
-/** Caption, text and figure of a question. */
+/** Caption, text, figure and sound signals of a question. */
 export function QuestionPrompt({ question, caption }: { question: Question; caption: string }): ReactNode {
   return (
     <View style={styles.prompt}>
@@ -23,6 +24,7 @@ export function QuestionPrompt({ question, caption }: { question: Question; capt
         </Text>
       </View>
       <QuestionFigure question={question} />
+      <QuestionSignals key={question.id} question={question} />
     </View>
   );
 }

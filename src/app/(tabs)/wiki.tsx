@@ -1,0 +1,1 @@
+export { WikiIndexScreen as default } from '@/wiki/components/WikiIndexScreen';

@@ -1,0 +1,34 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+
+import type { Question, SoundElement } from '@/content/schema';
+
+const ELEMENT_NAMES: Record<SoundElement, string> = {
+  short: 'kurz',
+  long: 'lang',
+  pause: 'Pause',
+  bell: 'Glockenläuten',
+  bellStroke: 'Glockenschlag',
+  gong: 'Gong',
+};
+
+/** "lang, kurz, kurz". It names the tones, never their meaning. */
+export function describeSignal(elements: readonly SoundElement[]): string {
+  return elements.map((element) => ELEMENT_NAMES[element]).join(', ');
+}
+
+function parseSignals(text: string): SoundElement[][] {
+  const symbolGroups = text.match(/[●▬]+/g) ?? [];
+  return symbolGroups.map((symbols) => [...symbols].map((symbol) => (symbol === '●' ? 'short' : 'long')));
+}
+
+/** The distinct signals of a question's figure, text and answers. */
+export function findQuestionSignals({
+  soundSignal,
+  text,
+  answers,
+}: Pick<Question, 'soundSignal' | 'text' | 'answers'>): SoundElement[][] {
+  const figureSignals = soundSignal ? [soundSignal] : [];
+  // Sorted, because the catalogue lists the correct answer first.
+  const answerSignals = sortBy(answers.flatMap(parseSignals), [(elements) => elements.length, describeSignal]);
+  return uniqBy([...figureSignals, ...parseSignals(text), ...answerSignals], describeSignal);
+}

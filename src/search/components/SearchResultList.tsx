@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useContent } from '@/content/hooks/useContent';
+import type { Question, WikiArticle } from '@/content/schema';
+import { getCard } from '@/progress/cardBox';
+import { useProgress } from '@/progress/hooks/useProgress';
+import { formatCount } from '@/ui/format';
+import { GroupedList } from '@/ui/GroupedList';
+
+import { parseQuestionNumber } from '../queryTerms';
+import { isQuestion, searchContent } from '../searchContent';
+import { SearchPrompt } from './SearchPrompt';
+import { ArticleResultRow, QuestionResultRow } from './SearchResultRow';
+
+type SearchResultListProps = { query: string; onSelectQuery: (query: string) => void };
+
+export function SearchResultList({ query, onSelectQuery }: SearchResultListProps): ReactNode {
+  const content = useContent();
+  const { cards } = useProgress();
+  const insets = useSafeAreaInsets();
+  const { questions, articles, patterns } = searchContent(content, query);
+
+  if (questions.length + articles.length === 0) {
+    return (
+      <SearchPrompt
+        icon="telescope"
+        title="Nichts gefunden"
+        message={`Zu „${query}“ passt keine Frage und kein Artikel. Versuche ein kürzeres oder anderes Wort.`}
+        onSelectQuery={onSelectQuery}
+      />
+    );
+  }
+
+  const articleSection = { key: 'articles', title: `${articles.length} Artikel`, data: articles };
+  const questionSection = {
+    key: 'questions',
+    title: formatCount(questions.length, 'Frage', 'Fragen'),
+    data: questions,
+  };
+  const isNumberQuery = parseQuestionNumber(query) !== undefined;
+  return (
+    <GroupedList<Question | WikiArticle>
+      // A new query starts at the top.
+      key={query}
+      sections={isNumberQuery ? [questionSection, articleSection] : [articleSection, questionSection]}
+      bottomInset={insets.bottom}
+      renderRow={(record) =>
+        isQuestion(record) ? (
+          <QuestionResultRow question={record} level={getCard(cards, record.id).level} patterns={patterns} />
+        ) : (
+          <ArticleResultRow article={record} patterns={patterns} />
+        )
+      }
+    />
+  );
+}

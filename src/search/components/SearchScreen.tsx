@@ -1,0 +1,47 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { isResourceAllowed } from '@/premium/access';
+import { LockedState } from '@/premium/components/LockedState';
+import { useAccess } from '@/premium/hooks/useAccess';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+
+import { SearchField } from './SearchField';
+import { SearchPrompt } from './SearchPrompt';
+import { SearchResultList } from './SearchResultList';
+
+export function SearchScreen(): ReactNode {
+  const isAllowed = isResourceAllowed(useAccess(), { kind: 'search' });
+  const [query, setQuery] = useState('');
+  // The field shows each keystroke before the results render.
+  const deferredQuery = useDeferredValue(query.trim());
+
+  if (!isAllowed) {
+    return (
+      <Screen header={<ScreenHeader title="Suche" />}>
+        <LockedState kind="search" />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader>
+          <SearchField query={query} onChange={setQuery} />
+        </ScreenHeader>
+      }
+    >
+      {deferredQuery === '' ? (
+        <SearchPrompt
+          icon="search"
+          title="Fragen und Wiki durchsuchen"
+          message="Gib einen Begriff, einen Wortteil oder die Nummer einer Frage ein."
+          onSelectQuery={setQuery}
+        />
+      ) : (
+        <SearchResultList query={deferredQuery} onSelectQuery={setQuery} />
+      )}
+    </Screen>
+  );
+}

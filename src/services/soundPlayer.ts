@@ -1,0 +1,27 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+export type SoundPlayer = {
+  /** Plays a bundled audio asset once. It replaces the sound that is playing. */
+  play(assetId: number): void;
+  stop(): void;
+};
+
+export function createDeviceSoundPlayer(): SoundPlayer {
+  let player: AudioPlayer | undefined;
+
+  function stop(): void {
+    player?.pause();
+    player?.release();
+    player = undefined;
+  }
+
+  function play(assetId: number): void {
+    stop();
+    // Only a tap on a play button starts a sound, so the ring switch does not mute it.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+    player = createAudioPlayer(assetId, { keepAudioSessionActive: true });
+    player.play();
+  }
+
+  return { play, stop };
+}

@@ -1,0 +1,71 @@
+import { once } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Markdown, { hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+
+import { useContent } from '@/content/hooks/useContent';
+import { Figure } from '@/ui/Figure';
+import { SectionTitle } from '@/ui/ListGroup';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+// The typographer would turn the "(c)" of a rule reference into a copyright sign.
+const getMarkdownParser = once(() => MarkdownIt({ typographer: false }));
+
+function Diagram({ imageRef, description }: { imageRef: string; description: string }): ReactNode {
+  return (
+    <View style={styles.diagram}>
+      <Figure svg={useContent().images[imageRef]} description={description} />
+    </View>
+  );
+}
+
+const RENDER_RULES: RenderRules = {
+  body: (node, children) => (
+    <View key={node.key} style={styles.body}>
+      {children}
+    </View>
+  ),
+  heading2: (node) => (
+    <SectionTitle key={node.key}>{node.children[0].children.map((child) => child.content).join('')}</SectionTitle>
+  ),
+  paragraph: (node, children) => <View key={node.key}>{children}</View>,
+  textgroup: (node, children) => (
+    <Text key={node.key} style={styles.text}>
+      {children}
+    </Text>
+  ),
+  text: (node) => node.content,
+  softbreak: () => ' ',
+  strong: (node, children) => (
+    <Text key={node.key} variant="bodyStrong" style={styles.text}>
+      {children}
+    </Text>
+  ),
+  list_item: (node, children, parents) => (
+    <View key={node.key} style={[styles.listItem, node.index > 0 && styles.laterListItem]}>
+      <Text variant="bodyStrong" color="primary" isTabular style={styles.text}>
+        {hasParents(parents, 'ordered_list') ? `${node.index + 1}.` : '•'}
+      </Text>
+      <View style={styles.listItemContent}>{children}</View>
+    </View>
+  ),
+  image: (node) => <Diagram key={node.key} imageRef={node.attributes.src} description={node.attributes.alt} />,
+};
+
+export function ArticleBody({ markdown }: { markdown: string }): ReactNode {
+  return (
+    <Markdown rules={RENDER_RULES} markdownit={getMarkdownParser()}>
+      {markdown}
+    </Markdown>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.md },
+  text: { lineHeight: 25 },
+  diagram: { marginVertical: spacing.xs },
+  listItem: { flexDirection: 'row', gap: spacing.sm },
+  laterListItem: { marginTop: spacing.sm },
+  listItemContent: { flex: 1 },
+});
