@@ -13,6 +13,13 @@
     - magnetic-compass
     - position-fixing
     - tides
+    - chartwork-position
+    - chartwork-course-and-distance
+    - chartwork-course-conversion
+    - chartwork-speed-time-distance
+    - chartwork-bearings
+    - chartwork-dead-reckoning
+    - chartwork-symbols
 - id: regulations
   title: Vorschriften und Recht
   articleIds:

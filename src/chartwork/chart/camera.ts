@@ -13,25 +13,39 @@ export const DETAIL_SCALE = 1;
 /** Screen points that are rendered beyond each edge of the viewport, for a pan to reveal. */
 const OVERSCAN = 140;
 
+/** Screen points by which the frame can move into the viewport, to come clear of the scales and the controls. */
+const EDGE_MARGIN = 72;
+
 const SINGLE_POINT_SCALE = 1.7;
 const MAX_FIT_SCALE = 2.2;
 /** Leaves room for the border scales, the tools and the labels of the framed objects. */
-const FIT_PADDING = { width: 170, height: 150 };
+const FIT_PADDING = { width: 170, height: 170 };
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }
 
-function clampCamera({ x, y, scale }: Camera): Camera {
+/** Limits the centre on one axis. A chart that is smaller than the viewport is centred. */
+function clampCenter(center: number, chartExtent: number, viewportExtent: number, scale: number): number {
   'worklet';
-  return { x: clampValue(x, 0, CHART_WIDTH), y: clampValue(y, 0, CHART_HEIGHT), scale };
+  const inset = Math.min((viewportExtent / 2 - EDGE_MARGIN) / scale, chartExtent / 2);
+  return clampValue(center, inset, chartExtent - inset);
+}
+
+function clampCamera({ x, y, scale }: Camera, viewport: Size): Camera {
+  'worklet';
+  return {
+    x: clampCenter(x, CHART_WIDTH, viewport.width, scale),
+    y: clampCenter(y, CHART_HEIGHT, viewport.height, scale),
+    scale,
+  };
 }
 
 /** Moves the chart by `change` screen points. */
-export function panCamera({ x, y, scale }: Camera, change: Point): Camera {
+export function panCamera({ x, y, scale }: Camera, change: Point, viewport: Size): Camera {
   'worklet';
-  return clampCamera({ x: x - change.x / scale, y: y - change.y / scale, scale });
+  return clampCamera({ x: x - change.x / scale, y: y - change.y / scale, scale }, viewport);
 }
 
 /** `offset` is in screen points from the centre of the viewport. */
@@ -41,11 +55,14 @@ export function getChartPoint({ x, y, scale }: Camera, offset: Point): Point {
 }
 
 /** Keeps the chart point at `focalOffset` from the centre of the viewport stationary. */
-export function zoomCamera(camera: Camera, factor: number, focalOffset: Point): Camera {
+export function zoomCamera(camera: Camera, factor: number, focalOffset: Point, viewport: Size): Camera {
   'worklet';
   const scale = clampValue(camera.scale * factor, MIN_SCALE, MAX_SCALE);
   const focalPoint = getChartPoint(camera, focalOffset);
-  return clampCamera({ x: focalPoint.x - focalOffset.x / scale, y: focalPoint.y - focalOffset.y / scale, scale });
+  return clampCamera(
+    { x: focalPoint.x - focalOffset.x / scale, y: focalPoint.y - focalOffset.y / scale, scale },
+    viewport,
+  );
 }
 
 /** True if a picture rendered for `renderedCamera` is about to look blurred or incomplete under `camera`. */
@@ -70,7 +87,7 @@ export function fitCamera(points: Point[], viewport: Size): Camera {
   );
   const isSinglePoint = left === right && top === bottom;
   const scale = isSinglePoint ? SINGLE_POINT_SCALE : clampValue(fitScale, MIN_SCALE, MAX_FIT_SCALE);
-  return { x: (left + right) / 2, y: (top + bottom) / 2, scale };
+  return clampCamera({ x: (left + right) / 2, y: (top + bottom) / 2, scale }, viewport);
 }
 
 export function getRenderedRegion({ x, y, scale }: Camera, viewport: Size): Region {

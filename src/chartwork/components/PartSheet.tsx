@@ -6,10 +6,10 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
-import { MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
-const MAX_HEIGHT_FRACTION = 0.52;
+const MAX_HEIGHT_FRACTION = 0.54;
 
 type PartSheetProps = {
   title: string;
@@ -56,7 +56,14 @@ export function PartSheet({ title, summary, isCollapsed, onToggle, children }: P
 }
 
 const useStyles = defineStyles((colors) => ({
-  sheet: { flexShrink: 1, backgroundColor: colors.background, boxShadow: '0 -4px 16px rgba(7, 16, 29, 0.16)' },
+  sheet: {
+    flexShrink: 1,
+    marginTop: -radius.card,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.background,
+    boxShadow: '0 -4px 16px rgba(7, 16, 29, 0.16)',
+  },
   header: { paddingHorizontal: spacing.lg },
   toggle: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },

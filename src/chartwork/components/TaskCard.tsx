@@ -18,7 +18,7 @@ import { createSeed } from '../tasks/random';
 import { PrintedChart } from './chart/PrintedChart';
 
 /** The approach to the estuary, in chart units. */
-const PREVIEW_REGION = { x: 150, y: 455, width: 480, height: 215 };
+const PREVIEW_REGION = { x: 112, y: 455, width: 490, height: 215 };
 const PREVIEW_SCALE = 0.75;
 
 function ChartPreview(): ReactNode {

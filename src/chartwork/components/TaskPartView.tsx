@@ -20,7 +20,7 @@ export function TaskPartView({ attempt, partIndex, nextAction }: TaskPartViewPro
   const task = createTask(attempt.seed);
   const part = task.parts[partIndex];
   const results = attempt.results.at(partIndex);
-  const drawings = getRevealedDrawings(task, results ? partIndex + 1 : partIndex);
+  const drawings = getRevealedDrawings(task, partIndex, results !== undefined);
   const tools = useChartTools(attempt.annotations, getSolutionPositions(drawings), setAnnotations);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
@@ -34,6 +34,7 @@ export function TaskPartView({ attempt, partIndex, nextAction }: TaskPartViewPro
         highlights={part.highlights}
         drawings={drawings}
         tools={tools}
+        isOverlayFaded={part.fields.some(({ kind }) => kind === 'choice')}
       />
       <PartSheet
         title={part.title}

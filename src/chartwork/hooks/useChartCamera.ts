@@ -57,19 +57,21 @@ export function useChartCamera(focus: ChartFocus, viewport: Size): ChartCamera {
     .onStart(requestRender)
     .onChange(({ changeX, changeY }) => {
       'worklet';
-      moveCamera(panCamera(liveCamera.get(), { x: changeX, y: changeY }));
+      moveCamera(panCamera(liveCamera.get(), { x: changeX, y: changeY }, { width, height }));
     })
     .onEnd(requestRender);
   const pinch = Gesture.Pinch()
     .onStart(requestRender)
     .onChange(({ scaleChange, focalX, focalY }) => {
       'worklet';
-      moveCamera(zoomCamera(liveCamera.get(), scaleChange, { x: focalX - width / 2, y: focalY - height / 2 }));
+      moveCamera(
+        zoomCamera(liveCamera.get(), scaleChange, { x: focalX - width / 2, y: focalY - height / 2 }, { width, height }),
+      );
     })
     .onEnd(requestRender);
 
   function zoomBy(factor: number): void {
-    const camera = zoomCamera(renderedCamera, factor, { x: 0, y: 0 });
+    const camera = zoomCamera(renderedCamera, factor, { x: 0, y: 0 }, viewport);
     setManualCamera(camera);
     liveCamera.set(withTiming(camera, ANIMATION));
   }

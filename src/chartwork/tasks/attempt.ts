@@ -33,8 +33,13 @@ export function isAttemptPassed(attempt: Pick<Attempt, 'results'>): boolean {
   return getCorrectCount(attempt) >= REQUIRED_CORRECT_COUNT;
 }
 
-export function getRevealedDrawings(task: Task, gradedPartCount: number): SolutionDrawing[] {
-  return task.parts.slice(0, gradedPartCount).flatMap(({ drawings }) => drawings);
+/** Solutions up to the part at `partIndex`. Lines of earlier parts lose their labels, which would crowd the chart. */
+export function getRevealedDrawings(task: Task, partIndex: number, isGraded: boolean): SolutionDrawing[] {
+  const earlierDrawings = task.parts
+    .slice(0, partIndex)
+    .flatMap(({ drawings }) => drawings)
+    .map((drawing) => ('position' in drawing ? drawing : { ...drawing, label: undefined }));
+  return isGraded ? [...earlierDrawings, ...task.parts[partIndex].drawings] : earlierDrawings;
 }
 
 /** The positions of the point drawings, which the tools snap to. */

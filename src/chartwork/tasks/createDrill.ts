@@ -19,7 +19,7 @@ import {
 } from './calculations';
 import { createRandom, type Random } from './random';
 import type { Question } from './types';
-import { pickDepartureMinutes, pickDeviation } from './voyage';
+import { pickCompassError, pickDepartureMinutes } from './voyage';
 
 export const DRILL_KINDS = ['course', 'speed'] as const;
 export type DrillKind = (typeof DRILL_KINDS)[number];
@@ -32,7 +32,7 @@ function pickConversion(random: Random): CompassConversion {
   // One direction in three is near north, where the sum wraps around 360°.
   const compassDeg = random.getInteger(0, 2) === 0 ? random.getInteger(355, 365) % 360 : random.getInteger(0, 359);
   const variationDeg = random.getInteger(1, 5) * random.pickItem([-1, 1]);
-  return convertFromCompass(compassDeg, { deviationDeg: pickDeviation(random), variationDeg });
+  return convertFromCompass(compassDeg, pickCompassError(variationDeg, random));
 }
 
 function describeCorrections({ deviationDeg, variationDeg }: CompassConversion): string {

@@ -48,7 +48,7 @@ function explainBorderScales({ latitude, longitude }: Position): string {
 export function createReadPositionPart({ start, departureMinutes }: Voyage, situation: string): TaskPart {
   return {
     title: 'Position ablesen',
-    prompt: `${situation} Lies Breite und Länge am Kartenrand ab, zum Beispiel „53\u00A047,2“ für 53°\u00A047,2'.`,
+    prompt: `${situation} Lies Breite und Länge am Kartenrand ab und tippe Grad und Minuten mit Leerzeichen.`,
     fields: createPositionFields(start, TOLERANCES.readPositionMinutes),
     solutionSteps: [explainBorderScales(start)],
     articleId: POSITION_ARTICLE_ID,
@@ -160,6 +160,6 @@ export function createOffsetPart(deadReckoningPosition: Position, observedPositi
     articleId: DEAD_RECKONING_ARTICLE_ID,
     focus: [deadReckoningPosition, observedPosition],
     highlights: [],
-    drawings: [{ kind: 'offset', start: deadReckoningPosition, end: observedPosition, label: 'BV' }],
+    drawings: [{ kind: 'offset', start: deadReckoningPosition, end: observedPosition }],
   };
 }

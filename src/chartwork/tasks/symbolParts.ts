@@ -175,7 +175,7 @@ export function createChartEntryPart(position: Position, random: Random): TaskPa
   const candidates = [...meanings, hasDepth ? 'Ankerplatz' : 'Ankern verboten'].map((text) => text + depthSuffix);
   return {
     title: 'Karteneintrag',
-    prompt: 'Im Seegebiet fällt dir der orange umrandete Eintrag auf. Wofür steht er?',
+    prompt: 'Im Seegebiet fällt dir der orange markierte Eintrag auf. Wofür steht er?',
     fields: [createChoiceField('Bedeutung', meaning + depthSuffix, candidates, random)],
     solutionSteps: [explanation],
     ...getObjectContext(entry.position),

@@ -22,7 +22,7 @@ export type Question = Exercise & {
 };
 
 export type SolutionDrawing =
-  | { kind: 'course' | 'bearing' | 'offset'; start: Position; end: Position; label: string }
+  | { kind: 'course' | 'bearing' | 'offset'; start: Position; end: Position; label?: string }
   | { kind: 'observedPosition' | 'deadReckoningPosition'; position: Position; label: string };
 
 export type TaskPart = Question & {

@@ -1,4 +1,4 @@
-import { maxBy, round } from 'es-toolkit';
+import { maxBy, range, round } from 'es-toolkit';
 
 import { CHARTED_POSITIONS } from '../chart/annotations';
 import { type Buoy, BUOYS } from '../chart/buoys';
@@ -67,8 +67,10 @@ export function pickSeaPosition(random: Random): Position | undefined {
   return isOpenWater(position) ? position : undefined;
 }
 
-export function pickDeviation(random: Random): number {
-  return random.getInteger(1, 8) * random.pickItem([-1, 1]);
+/** The deviation never cancels `variationDeg`, since a conversion without any change would test nothing. */
+export function pickCompassError(variationDeg: number, random: Random): CompassError {
+  const deviations = range(-8, 9).filter((deviationDeg) => deviationDeg !== 0 && deviationDeg !== -variationDeg);
+  return { variationDeg, deviationDeg: random.pickItem(deviations) };
 }
 
 export function pickDepartureMinutes(random: Random): number {
@@ -82,10 +84,10 @@ export function planVoyage(start: Position, startName: string, random: Random): 
   if (distanceNm < 4 || distanceNm > 8 || !isNavigableRoute(start, destination.position)) return undefined;
 
   const year = COMPASS_ROSE.variation.year + random.getInteger(1, 4);
+  const variationDeg = Math.round(getVariationMinutes(COMPASS_ROSE.variation, year) / MINUTES_PER_DEGREE);
   return {
     year,
-    variationDeg: Math.round(getVariationMinutes(COMPASS_ROSE.variation, year) / MINUTES_PER_DEGREE),
-    deviationDeg: pickDeviation(random),
+    ...pickCompassError(variationDeg, random),
     departureMinutes: pickDepartureMinutes(random),
     speedKn: random.pickItem([5, 6, 7, 8, 9, 10]),
     start,

@@ -116,7 +116,8 @@ export function ChartControls({ tools, scale, onZoom, onShowFocus }: ChartContro
 const useStyles = defineStyles((colors) => ({
   group: {
     position: 'absolute',
-    bottom: spacing.sm,
+    // The sheet overlaps the bottom of the chart by its corner radius.
+    bottom: radius.card + spacing.sm,
     borderRadius: radius.pill,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,

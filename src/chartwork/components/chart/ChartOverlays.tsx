@@ -1,10 +1,12 @@
+import { minBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { Annotation } from '../../chart/annotations';
 import { formatPoint, interpolatePoint } from '../../chart/geometry';
 import { CHART_HEIGHT, CHART_WIDTH, projectPosition, unprojectPoint } from '../../chart/projection';
-import { getTrueCourse, type Position } from '../../navigation/rhumbLine';
+import { getDistance, getTrueCourse, type Position } from '../../navigation/rhumbLine';
+import { getSolutionPositions } from '../../tasks/attempt';
 import type { SolutionDrawing } from '../../tasks/types';
 import { CHART_COLORS } from './chartColors';
 import { ChartLabel, ChartSymbol } from './ChartSymbol';
@@ -24,7 +26,7 @@ function Arrow({ start, end, scale, color, width, isDashed = false }: ArrowProps
         strokeWidth={width / scale}
         strokeDasharray={isDashed ? [7 / scale, 4 / scale] : undefined}
       />
-      <ChartSymbol position={getPositionAlong(start, end, 0.7)} scale={scale}>
+      <ChartSymbol position={getPositionAlong(start, end, 0.82)} scale={scale}>
         <Path d="M0-6L4.5 5L0 3L-4.5 5Z" transform={`rotate(${getTrueCourse(start, end)})`} fill={color} />
       </ChartSymbol>
     </>
@@ -43,23 +45,11 @@ function SolutionTag({ text, y }: { text: string; y: number }): ReactNode {
   );
 }
 
-export function SolutionShape({ drawing, scale }: { drawing: SolutionDrawing; scale: number }): ReactNode {
+function SolutionShape({ drawing, scale }: { drawing: SolutionDrawing; scale: number }): ReactNode {
   const color = CHART_COLORS.solution;
-  if ('position' in drawing) {
-    const isObserved = drawing.kind === 'observedPosition';
+  if (!('position' in drawing)) {
+    const { start, end, kind } = drawing;
     return (
-      <ChartSymbol position={drawing.position} scale={scale}>
-        <G fill="none" stroke={color} strokeWidth={2}>
-          {isObserved ? <Circle r={7} /> : <Path d="M-7 0H7M0-7V7" />}
-        </G>
-        <Circle r={1.5} fill={color} />
-        <SolutionTag text={drawing.label} y={isObserved ? 26 : -19} />
-      </ChartSymbol>
-    );
-  }
-  const { start, end, kind, label } = drawing;
-  return (
-    <>
       <Arrow
         start={start}
         end={end}
@@ -68,17 +58,50 @@ export function SolutionShape({ drawing, scale }: { drawing: SolutionDrawing; sc
         width={kind === 'bearing' ? 1.4 : 2.2}
         isDashed={kind === 'offset'}
       />
-      <ChartSymbol position={getPositionAlong(start, end, kind === 'bearing' ? 0.55 : 0.3)} scale={scale}>
-        <SolutionTag text={label} y={0} />
-      </ChartSymbol>
+    );
+  }
+  return (
+    <ChartSymbol position={drawing.position} scale={scale}>
+      <G fill="none" stroke={color} strokeWidth={2}>
+        {drawing.kind === 'observedPosition' ? <Circle r={7} /> : <Path d="M-7 0H7M0-7V7" />}
+      </G>
+      <Circle r={1.5} fill={color} />
+    </ChartSymbol>
+  );
+}
+
+export function SolutionLayer({ drawings, scale }: { drawings: SolutionDrawing[]; scale: number }): ReactNode {
+  const positions = getSolutionPositions(drawings);
+  return (
+    <>
+      {drawings.map((drawing, index) => (
+        <SolutionShape key={index} drawing={drawing} scale={scale} />
+      ))}
+      {drawings.map((drawing, index) => {
+        if (drawing.label === undefined) return null;
+        const isPoint = 'position' in drawing;
+        const position = isPoint ? drawing.position : getPositionAlong(drawing.start, drawing.end, 0.55);
+        // The tag of a point faces away from its nearest neighbour.
+        const neighbour = minBy(
+          positions.filter((other) => other !== position),
+          (other) => getDistance(position, other),
+        );
+        const pointOffset = neighbour && neighbour.latitude < position.latitude ? -19 : 19;
+        return (
+          <ChartSymbol key={index} position={position} scale={scale}>
+            <SolutionTag text={drawing.label} y={isPoint ? pointOffset : 0} />
+          </ChartSymbol>
+        );
+      })}
     </>
   );
 }
 
 export function HighlightRing({ position, scale }: { position: Position; scale: number }): ReactNode {
+  const color = CHART_COLORS.highlight;
   return (
     <ChartSymbol position={position} scale={scale}>
-      <Circle r={17} fill={CHART_COLORS.highlight} fillOpacity={0.16} stroke={CHART_COLORS.highlight} strokeWidth={2} />
+      <Circle r={17} fill={color} fillOpacity={0.22} stroke={color} strokeOpacity={0.5} />
     </ChartSymbol>
   );
 }

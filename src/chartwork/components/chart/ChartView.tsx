@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { G } from 'react-native-svg';
 
 import { getVertices } from '../../chart/annotations';
 import { getChartPoint, getRenderedRegion, MIN_SCALE, type Size } from '../../chart/camera';
@@ -13,7 +14,7 @@ import { BorderCorner, BorderScale } from './BorderScale';
 import { CameraLayer } from './CameraLayer';
 import { CHART_COLORS } from './chartColors';
 import { ChartControls } from './ChartControls';
-import { AnnotationShape, HighlightRing, SolutionShape } from './ChartOverlays';
+import { AnnotationShape, HighlightRing, SolutionLayer } from './ChartOverlays';
 import { ChartTerrain } from './ChartTerrain';
 import { DragHandle } from './DragHandle';
 import { PrintedChart } from './PrintedChart';
@@ -21,10 +22,17 @@ import { type RegionProps, RegionSvg } from './RegionSvg';
 
 const WHOLE_CHART = { x: 0, y: 0, width: CHART_WIDTH, height: CHART_HEIGHT };
 /** Below this height, as above an open keyboard, the controls would cover the chart. */
-const MIN_CONTROLS_HEIGHT = 150;
+const MIN_CONTROLS_HEIGHT = 170;
 const LINE_HANDLE_LABELS = ['Anfang der Linie', 'Ende der Linie'];
 
-type ChartViewProps = { focus: ChartFocus; highlights: Position[]; drawings: SolutionDrawing[]; tools: ChartTools };
+type ChartViewProps = {
+  focus: ChartFocus;
+  highlights: Position[];
+  drawings: SolutionDrawing[];
+  tools: ChartTools;
+  /** Keeps lines from hiding a label that the learner must read. */
+  isOverlayFaded: boolean;
+};
 
 function Overlay({
   region,
@@ -32,6 +40,7 @@ function Overlay({
   highlights,
   drawings,
   tools,
+  isOverlayFaded,
 }: RegionProps & Omit<ChartViewProps, 'focus'>): ReactNode {
   const lineStart = tools.placement?.tool === 'line' ? tools.placement.start : undefined;
   return (
@@ -39,17 +48,17 @@ function Overlay({
       {highlights.map((position, index) => (
         <HighlightRing key={index} position={position} scale={scale} />
       ))}
-      {tools.annotations.map((annotation, index) => (
-        <AnnotationShape
-          key={index}
-          annotation={annotation}
-          isSelected={annotation === tools.selectedAnnotation}
-          scale={scale}
-        />
-      ))}
-      {drawings.map((drawing, index) => (
-        <SolutionShape key={index} drawing={drawing} scale={scale} />
-      ))}
+      <G opacity={isOverlayFaded && !tools.selectedAnnotation ? 0.2 : 1}>
+        {tools.annotations.map((annotation, index) => (
+          <AnnotationShape
+            key={index}
+            annotation={annotation}
+            isSelected={annotation === tools.selectedAnnotation}
+            scale={scale}
+          />
+        ))}
+        <SolutionLayer drawings={drawings} scale={scale} />
+      </G>
       {lineStart && (
         <AnnotationShape annotation={{ kind: 'marker', position: lineStart }} isSelected={false} scale={scale} />
       )}
@@ -57,13 +66,8 @@ function Overlay({
   );
 }
 
-function ChartViewport({
-  viewport,
-  focus,
-  highlights,
-  drawings,
-  tools,
-}: ChartViewProps & { viewport: Size }): ReactNode {
+function ChartViewport({ viewport, focus, ...overlayProps }: ChartViewProps & { viewport: Size }): ReactNode {
+  const { tools } = overlayProps;
   const { liveCamera, renderedCamera, gesture, zoomBy, showFocus } = useChartCamera(focus, viewport);
   const { x, y, scale } = renderedCamera;
   const { width, height } = viewport;
@@ -95,7 +99,7 @@ function ChartViewport({
             <RegionSvg region={region} scale={scale}>
               <PrintedChart region={region} scale={scale} />
             </RegionSvg>
-            <Overlay region={region} scale={scale} highlights={highlights} drawings={drawings} tools={tools} />
+            <Overlay region={region} scale={scale} {...overlayProps} />
           </CameraLayer>
         </View>
       </GestureDetector>

@@ -48,6 +48,9 @@ export function CompassRose({ scale }: { scale: number }): ReactNode {
       <ChartLabel y={18} size={11} color={magenta} isItalic isStrong>
         {formatChartedVariation(variation)}
       </ChartLabel>
+      <ChartLabel y={34} size={8} color={magenta}>
+        Nicht zur Navigation
+      </ChartLabel>
     </G>
   );
 }

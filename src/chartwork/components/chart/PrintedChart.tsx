@@ -19,7 +19,7 @@ import { BuildingSymbol, LighthouseSymbol, LightSectors } from './LandmarkSymbol
 import type { RegionProps } from './RegionSvg';
 
 /** Below this scale the soundings would crowd out the buoys. */
-const SOUNDING_SCALE = 0.6;
+const SOUNDING_SCALE = 0.75;
 
 function TitleBlock(): ReactNode {
   return (

@@ -71,6 +71,11 @@ export function AnswerForm({
 
   function changeInput(changedIndex: number, input: string): void {
     onInputsChange(fields.map((_, index) => (index === changedIndex ? input : (inputs[index] ?? ''))));
+    // The next group of options is usually below the visible part of the sheet.
+    if (fields[changedIndex].kind === 'choice' && changedIndex + 1 < fields.length) {
+      activeFieldIndex.current = changedIndex + 1;
+      revealActiveField();
+    }
   }
 
   return (

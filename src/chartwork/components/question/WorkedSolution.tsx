@@ -24,7 +24,7 @@ function FieldVerdict({ field, result }: { field: Field; result: FieldResult }):
       <Text variant="secondary" color="textSecondary">
         {field.label}
       </Text>
-      <Text variant="bodyStrong">{expectedText}</Text>
+      <Text variant="bodyStrong">{isCorrect ? expectedText : `Lösung: ${expectedText}`}</Text>
       {answerText !== undefined && answerText !== expectedText && (
         <Text variant="secondary" color={isCorrect ? 'correct' : 'incorrect'}>
           {`${isCorrect ? 'Deine Antwort passt' : 'Deine Antwort war'}: ${answerText}`}
