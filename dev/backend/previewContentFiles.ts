@@ -1,5 +1,4 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-
 import type { ContentFiles } from '@/services/contentFiles';
 
 /** expo-file-system has no browser implementation, and a bundle is too large for localStorage, so this uses IndexedDB. */

@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { z } from 'zod';
 
 export const DEFAULT_BUNDLE_PATH = path.join(__dirname, '../../assets/content/bundle.json');

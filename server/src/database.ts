@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { runner as runSchemaMigrations } from 'node-pg-migrate';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';

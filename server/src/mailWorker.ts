@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
+
 import { Logger as QueueLogger, run, runMigrations, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -19,7 +20,7 @@ interface MailWorker {
   stop(): Promise<void>;
 }
 
-const UNLOCK_TASK = 'unlock_stale_jobs';
+const UNLOCK_INTERVAL_MS = 15_000;
 const CONCURRENT_JOBS = 4;
 const RESTART_DELAY_MS = 2_000;
 const QUEUE_LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
@@ -32,18 +33,21 @@ export async function startMailWorker(options: MailWorkerOptions): Promise<MailW
   const runnerOptions: RunnerOptions = {
     pgPool: pool,
     taskList: createTaskList(options),
-    crontab: `* * * * * ${UNLOCK_TASK} ?max=1&priority=-1`,
+    parsedCronItems: [],
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
     logger: new QueueLogger(() => (level, message) => logger[QUEUE_LOG_LEVELS[level]](message)),
   };
   await runMigrations(runnerOptions);
-  await unlockStaleJobs(pool);
+  await unlockStaleJobs(options);
+  // A timer, because the queue's cron backs off for minutes after a database outage and then blocks `stop`.
+  const unlockTimer = setInterval(() => void unlockStaleJobs(options), UNLOCK_INTERVAL_MS);
 
   const controller = new AbortController();
   const supervision = superviseRunner(runnerOptions, controller.signal, logger);
   return {
     async stop() {
+      clearInterval(unlockTimer);
       controller.abort();
       await supervision;
     },
@@ -61,16 +65,19 @@ function createTaskList({ pool, sendMail, logger }: MailWorkerOptions): TaskList
       await markFeedbackMailed(pool, id);
       logger.info({ feedbackId: id }, 'Feedback mailed');
     },
-    [UNLOCK_TASK]: () => unlockStaleJobs(pool),
   };
 }
 
 /** The queue keeps the locks of a killed process for 4 hours. This releases them after a minute. */
-async function unlockStaleJobs(pool: Pool): Promise<void> {
-  await pool.query(`
-    select graphile_worker.force_unlock_workers(array(
-      select locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'
-    ))`);
+async function unlockStaleJobs({ pool, logger }: MailWorkerOptions): Promise<void> {
+  try {
+    await pool.query(`
+      select graphile_worker.force_unlock_workers(array(
+        select locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'
+      ))`);
+  } catch (error) {
+    logger.warn({ err: error }, 'Unlocking stale jobs failed');
+  }
 }
 
 /** Restarts the runner, which exits if the database is unavailable for too long, until `signal` aborts. */

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { parseConfig } from './config';
 import { createLogger } from './logger';
@@ -16,10 +16,9 @@ async function runUntilSignal(): Promise<void> {
 
   await signal;
   logger.info('Server stopping');
-  setTimeout(
-    () => exitWithError(new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`)),
-    SHUTDOWN_TIMEOUT_MS,
-  ).unref();
+  void delay(SHUTDOWN_TIMEOUT_MS, new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`), { ref: false }).then(
+    exitWithError,
+  );
   await server.stop();
   logger.info('Server stopped');
 }

@@ -5,7 +5,7 @@ import {
   type FeedbackMessage,
 } from './backendContract';
 
-export type FeedbackResult = { status: 'accepted' } | { status: 'rejected'; field: string };
+type FeedbackResult = { status: 'accepted' } | { status: 'rejected'; field: string };
 
 /** Every method rejects on a timeout, a network error or a response that is not the server's own. */
 export interface Backend {

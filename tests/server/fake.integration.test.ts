@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { MAX_BUNDLE_BYTES, parseContentBundle } from '@/content/schema';
 import { createHttpBackend } from '@/services/backend';
+
 import type { FakeBackendState, Fault } from '../../dev/backend/controlContract';
 import { createFakeServer } from '../../dev/backend/fakeServer';
 import { describeBackendContract } from './support/backendContractSuite';

@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+
 import { Client } from 'pg';
 
 import { createFeedbackMessage, createMinimalBundle } from './support/fixtures';

@@ -1,5 +1,6 @@
 import { createHttpBackend } from '@/services/backend';
 import type { FeedbackMessage } from '@/services/backendContract';
+
 import { createFeedbackMessage } from './support/fixtures';
 import { postJson, waitUntil } from './support/http';
 import type { ServerProcess } from './support/serverProcess';
@@ -41,7 +42,7 @@ it('mails the category, the question id and the text to FEEDBACK_TO', async () =
     {
       from: { address: 'app@seeklar.test' },
       to: [{ address: 'team@seeklar.test' }],
-      subject: 'Seeklar-Feedback: Fehler in einer Frage (S-142)',
+      subject: 'Seeklar-Feedback: Fehler in Frage (S-142)',
       messageId: MESSAGE_ID,
       text: `Geschrieben: 2026-05-04T08:30:00.000Z\nID: ${FEEDBACK_ID}\n\nDie Tonne müsste grün sein.\n`,
     },

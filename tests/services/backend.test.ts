@@ -1,4 +1,5 @@
 import { createHttpBackend } from '@/services/backend';
+
 import { createFeedbackMessage } from '../server/support/fixtures';
 
 const backend = createHttpBackend('https://backend.test/');

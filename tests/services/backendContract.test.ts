@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   feedbackMessageSchema,
@@ -6,6 +6,7 @@ import {
   getFeedbackLengthError,
   normalizeFeedbackText,
 } from '@/services/backendContract';
+
 import { createFeedbackMessage } from '../server/support/fixtures';
 
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 300 };

@@ -1,29 +1,31 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FEEDBACK_CATEGORIES, type FeedbackCategory, getFeedbackLengthError } from '@/services/backendContract';
+import { type FeedbackCategory, getFeedbackLengthError } from '@/services/backendContract';
 import { Button } from '@/ui/Button';
 import { announceOutcome } from '@/ui/outcome';
 import { Screen } from '@/ui/Screen';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { spacing } from '@/ui/tokens';
 
 import type { FeedbackInput } from '../drafts';
+import { useFieldScroll } from '../hooks/useFieldScroll';
 import { formatLengthCounter, formatLengthError } from '../lengthMessages';
 import { AttachedQuestion } from './AttachedQuestion';
+import { CategoryPicker } from './CategoryPicker';
 
 // Far above the valid length, so pasted text can be shortened by hand, yet the stored input stays small.
 const MAX_INPUT_LENGTH = 20_000;
 
-const CATEGORY_TEXTS: Record<FeedbackCategory, { label: string; placeholder: string }> = {
-  questionError: { label: 'Fehler', placeholder: 'Was stimmt an der Frage nicht, und wie wäre es richtig?' },
-  wish: { label: 'Wunsch', placeholder: 'Was würde dir beim Lernen helfen?' },
-  other: { label: 'Sonstiges', placeholder: 'Was möchtest du uns sagen?' },
-};
+// Of the window height, so the field fits between header and keyboard on a small phone too.
+const INPUT_HEIGHT_RATIO = 0.17;
 
-const CATEGORY_OPTIONS = FEEDBACK_CATEGORIES.map((value) => ({ value, label: CATEGORY_TEXTS[value].label }));
+const PLACEHOLDERS: Record<FeedbackCategory, string> = {
+  questionError: 'Was stimmt an der Frage nicht, und wie wäre es richtig?',
+  wish: 'Was würde dir beim Lernen helfen?',
+  other: 'Was möchtest du uns sagen?',
+};
 
 type FeedbackFormProps = {
   header: ReactNode;
@@ -47,16 +49,11 @@ export function FeedbackForm({
   onSubmit,
   children,
 }: FeedbackFormProps): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const fieldOffsetY = useRef(0);
+  const { scrollRef, handleFieldLayout, scrollToField } = useFieldScroll();
+  const inputHeight = useWindowDimensions().height * INPUT_HEIGHT_RATIO;
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const lengthError = formatLengthError(input.text);
   const isErrorVisible = hasTriedToSubmit || getFeedbackLengthError(input.text) === 'tooLong';
-
-  // At the top, the field, its error and its counter stay above the keyboard.
-  function scrollToField(): void {
-    scrollRef.current?.scrollTo({ y: fieldOffsetY.current });
-  }
 
   function handleSubmit(): void {
     if (lengthError === undefined) return onSubmit();
@@ -76,29 +73,18 @@ export function FeedbackForm({
       {questionId !== undefined && <AttachedQuestion questionId={questionId} />}
       <View style={styles.field}>
         <Text variant="secondaryStrong">Worum geht es?</Text>
-        <SegmentedControl
-          label="Kategorie"
-          options={CATEGORY_OPTIONS}
-          value={input.category}
-          onChange={(category) => onChange({ ...input, category })}
-        />
+        <CategoryPicker value={input.category} onChange={(category) => onChange({ ...input, category })} />
       </View>
-      <View
-        style={styles.field}
-        onLayout={({ nativeEvent }) => {
-          fieldOffsetY.current = nativeEvent.layout.y;
-        }}
-      >
+      <View style={styles.field} onLayout={handleFieldLayout}>
         <TextField
           label="Deine Nachricht"
-          placeholder={CATEGORY_TEXTS[input.category].placeholder}
+          placeholder={PLACEHOLDERS[input.category]}
           value={input.text}
           onChangeText={(text) => onChange({ ...input, text })}
-          onFocus={scrollToField}
           errorMessage={isErrorVisible ? lengthError : undefined}
           multiline
           maxLength={MAX_INPUT_LENGTH}
-          style={styles.textInput}
+          style={[styles.textInput, { height: inputHeight }]}
         />
         <Text variant="secondary" color="textSecondary" isTabular style={styles.counter}>
           {formatLengthCounter(input.text)}
@@ -114,6 +100,6 @@ export function FeedbackForm({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  textInput: { height: 144, textAlignVertical: 'top' },
+  textInput: { textAlignVertical: 'top' },
   counter: { textAlign: 'right' },
 });

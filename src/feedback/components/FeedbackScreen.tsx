@@ -27,7 +27,7 @@ export function FeedbackScreen({ requestedQuestionId = '' }: { requestedQuestion
 
   const showForm = (): void => setSelection(undefined);
   const showResult = (draftId: string): void => setSelection({ view: 'result', draftId });
-  const draftList = <DraftList onEdit={(draftId) => setSelection({ view: 'editor', draftId })} />;
+  const showEditor = (draftId: string): void => setSelection({ view: 'editor', draftId });
 
   function submitInput(): void {
     showResult(submitFeedback(services, { ...input, questionId }));
@@ -38,24 +38,25 @@ export function FeedbackScreen({ requestedQuestionId = '' }: { requestedQuestion
     return <FailedDraftEditor draft={selectedDraft} onSubmitted={showResult} onBack={showForm} />;
   }
   if (selectedDraft) {
-    return (
-      <SubmissionResult draft={selectedDraft} onCompose={showForm}>
-        {draftList}
-      </SubmissionResult>
-    );
+    return <SubmissionResult draft={selectedDraft} onCompose={showForm} onEdit={showEditor} />;
   }
   return (
     <FeedbackForm
       header={<ScreenHeader dismiss="close" title={questionId ? 'Fehler melden' : 'Feedback'} />}
       notice={
-        !isOnline && <Notice icon="cloud-offline" message="Du bist offline. Schreib ruhig, wir senden es später." />
+        !isOnline && (
+          <Notice
+            icon="cloud-offline"
+            message="Du bist offline. Wir speichern deine Nachricht und senden sie später."
+          />
+        )
       }
       questionId={questionId}
       input={input}
       onChange={(nextInput) => saveFeedbackInput(questionId, nextInput)}
       onSubmit={submitInput}
     >
-      {draftList}
+      <DraftList onEdit={showEditor} />
     </FeedbackForm>
   );
 }

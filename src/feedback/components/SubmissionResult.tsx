@@ -9,11 +9,12 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import type { FeedbackDraft } from '../drafts';
 import { useDeliveryStatus } from '../hooks/useDeliveryStatus';
+import { DraftList } from './DraftList';
 
-type SubmissionResultProps = { draft: FeedbackDraft; onCompose: () => void; children: ReactNode };
+type SubmissionResultProps = { draft: FeedbackDraft; onCompose: () => void; onEdit: (draftId: string) => void };
 
 /** Follows the delivery of the draft that was just submitted. */
-export function SubmissionResult({ draft, onCompose, children }: SubmissionResultProps): ReactNode {
+export function SubmissionResult({ draft, onCompose, onEdit }: SubmissionResultProps): ReactNode {
   const { state, icon, tone, title, message } = useDeliveryStatus(draft);
 
   useEffect(() => {
@@ -24,11 +25,17 @@ export function SubmissionResult({ draft, onCompose, children }: SubmissionResul
     <Screen
       presentation="sheet"
       header={<ScreenHeader dismiss="close" title="Feedback" />}
-      footer={<Button label="Fertig" onPress={closeScreen} />}
+      footer={
+        state === 'failed' ? (
+          <Button label="Nachricht bearbeiten" onPress={() => onEdit(draft.id)} />
+        ) : (
+          <Button label="Fertig" onPress={closeScreen} />
+        )
+      }
     >
       <EmptyState icon={icon} tone={tone} title={title} message={message} />
-      {children}
       <Button label="Neue Nachricht" icon="create-outline" variant="plain" onPress={onCompose} />
+      <DraftList onEdit={onEdit} />
     </Screen>
   );
 }

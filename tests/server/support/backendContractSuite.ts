@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { MAX_BUNDLE_BYTES } from '@/content/schema';
 import { createHttpBackend, type Backend } from '@/services/backend';
 import type { FeedbackMessage } from '@/services/backendContract';
+
 import { createFeedbackMessage, createMinimalBundle } from './fixtures';
 import { postJson } from './http';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { range } from 'es-toolkit';
 
 import type { ContentBundle, Question } from '@/content/schema';

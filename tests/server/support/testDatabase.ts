@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { Client, type QueryResultRow } from 'pg';
 
 export interface TestDatabase {
