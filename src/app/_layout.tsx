@@ -18,6 +18,7 @@ export default function RootLayout(): ReactNode {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="practice" />
+          <Stack.Screen name="progress" />
           <Stack.Screen name="wiki/[articleId]" />
           <Stack.Screen name="question/[questionId]" />
           <Stack.Screen name="lists" />

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { ContentUpdateBanner } from '@/content/updates/components/ContentUpdateBanner';
 import { AttemptNotice } from '@/exam/components/AttemptNotice';
 import { PremiumBanner } from '@/premium/components/PremiumBanner';
+import { ReadinessCard } from '@/readiness/components/ReadinessCard';
+import { StudyPlanCard } from '@/readiness/components/StudyPlanCard';
 import { useIsOnline } from '@/services/connectivity';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -50,6 +52,8 @@ export function HomeScreen(): ReactNode {
       <DailyGoalHero />
       <ContentUpdateBanner />
       <HomeTiles />
+      <ReadinessCard />
+      <StudyPlanCard />
       <PremiumBanner />
     </Screen>
   );

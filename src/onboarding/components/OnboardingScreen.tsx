@@ -3,12 +3,13 @@ import { BackHandler } from 'react-native';
 
 import { updatePreferences } from '@/preferences/hooks/usePreferences';
 
+import { ExamDateStep } from './ExamDateStep';
 import { GoalStep } from './GoalStep';
 import { LicenceStep } from './LicenceStep';
 import { ReminderStep } from './ReminderStep';
 import { WelcomeStep } from './WelcomeStep';
 
-const STEPS = [WelcomeStep, LicenceStep, GoalStep, ReminderStep];
+const STEPS = [WelcomeStep, LicenceStep, ExamDateStep, GoalStep, ReminderStep];
 
 export function OnboardingScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DailyGoalStepper } from '@/preferences/components/DailyGoalStepper';
 import { updatePreferences, usePreferences } from '@/preferences/hooks/usePreferences';
+import { ExamDateRow } from '@/readiness/components/ExamDateRow';
 import { IconBadge } from '@/ui/Icon';
 import { ListGroup, SectionTitle } from '@/ui/ListGroup';
 import { SwitchRow } from '@/ui/ListRow';
@@ -35,6 +36,7 @@ export function LearningSection(): ReactNode {
       <SectionTitle>Lernen</SectionTitle>
       <ListGroup>
         <DailyGoalRow />
+        <ExamDateRow />
         <SwitchRow
           icon="ribbon"
           title="Ich habe den SBF Binnen"

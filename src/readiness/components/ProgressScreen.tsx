@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { usePreferences } from '@/preferences/hooks/usePreferences';
+import { ListGroup, SectionTitle } from '@/ui/ListGroup';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Text } from '@/ui/Text';
+
+import { useReadinessInput } from '../hooks/useReadiness';
+import { estimateParts, estimateReadiness, findMostValuableTopic } from '../readiness';
+import { ActivityCard } from './ActivityCard';
+import { ExamDateRow } from './ExamDateRow';
+import { ExamTrendCard } from './ExamTrendCard';
+import { PartEstimates } from './PartEstimates';
+import { ReadinessHero } from './ReadinessHero';
+import { StudyPlanCard } from './StudyPlanCard';
+import { TopicPotentialCard } from './TopicPotentialCard';
+
+export function ProgressScreen(): ReactNode {
+  const input = useReadinessInput();
+  const { examDate } = usePreferences();
+  const readiness = estimateReadiness(input);
+  const topicPotential = findMostValuableTopic(input);
+  const hasStarted = Object.values(input.cards).some((card) => card.level > 0);
+
+  return (
+    <Screen header={<ScreenHeader title="Prüfungsreife" />}>
+      <ReadinessHero readiness={readiness} hasStarted={hasStarted} />
+      {examDate === null ? (
+        <ListGroup>
+          <ExamDateRow />
+        </ListGroup>
+      ) : (
+        <StudyPlanCard />
+      )}
+      {hasStarted && (
+        <>
+          <SectionTitle>Erwartete Punkte</SectionTitle>
+          <PartEstimates parts={estimateParts(input)} />
+        </>
+      )}
+      {topicPotential && (
+        <>
+          <SectionTitle>Hier holst du am meisten</SectionTitle>
+          <TopicPotentialCard {...topicPotential} readiness={readiness} />
+        </>
+      )}
+      <SectionTitle>Die letzten 30 Tage</SectionTitle>
+      <ActivityCard />
+      <SectionTitle>Deine Bögen</SectionTitle>
+      <ExamTrendCard />
+      <Text variant="secondary" color="textSecondary" isCentered>
+        Die Prüfungsreife ist eine Schätzung, keine Garantie. Die Navigationsaufgabe ist nicht eingerechnet.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { FREE_QUESTIONS_PER_DAY } from '@/premium/access';
+import { formatPercent } from '@/ui/format';
+
+import { TARGET_READINESS } from './readiness';
+import type { StudyPlan } from './studyPlan';
+
+/** Rounds down, so the display never promises more than the estimate. */
+export function formatReadiness(readiness: number): string {
+  const percent = Math.floor(100 * readiness);
+  return percent < 1 ? `<\u00A0${formatPercent(1)}` : formatPercent(Math.min(percent, 99));
+}
+
+export function describeReadiness(readiness: number): string {
+  if (readiness >= TARGET_READINESS) return 'Du bist seeklar';
+  if (readiness >= 0.75) return 'Land in Sicht';
+  if (readiness >= 0.25) return 'Du bist auf Kurs';
+  return 'Du nimmst Fahrt auf';
+}
+
+export function formatCountdown(plan: StudyPlan): string {
+  if (plan.kind === 'past') return 'Dein Termin ist vorbei';
+  if (plan.kind === 'today') return 'Heute ist Prüfung';
+  return plan.dayCount === 1 ? 'Morgen ist Prüfung' : `Noch ${plan.dayCount} Tage bis zur Prüfung`;
+}
+
+export type PlanAdvice = {
+  message: string;
+  action?: { kind: 'chooseDate' } | { kind: 'showPremium' } | { kind: 'setGoal'; dailyGoal: number };
+};
+
+export function describeEffort({ isReachable, suggestedGoal }: Extract<StudyPlan, { kind: 'upcoming' }>): string {
+  return isReachable
+    ? `Mit etwa ${suggestedGoal} Fragen am Tag bist du rechtzeitig bereit.`
+    : `Das wird knapp, selbst mit ${suggestedGoal} Fragen am Tag. Jede Frage erhöht aber deine Chance.`;
+}
+
+export function getPlanAdvice(plan: StudyPlan, learner: { dailyGoal: number; isPremium: boolean }): PlanAdvice {
+  if (plan.kind === 'past') {
+    return {
+      message: 'Hoffentlich hat es geklappt! Falls nicht, planen wir den nächsten Anlauf.',
+      action: { kind: 'chooseDate' },
+    };
+  }
+  if (plan.kind === 'today') return { message: 'Lies jede Frage in Ruhe zu Ende. Mast- und Schotbruch!' };
+
+  const effort = describeEffort(plan);
+  if (!learner.isPremium && plan.suggestedGoal > FREE_QUESTIONS_PER_DAY) {
+    return {
+      message: `${effort} Die ${FREE_QUESTIONS_PER_DAY} Gratisfragen am Tag reichen bis dahin nicht.`,
+      action: { kind: 'showPremium' },
+    };
+  }
+  if (plan.suggestedGoal > learner.dailyGoal) {
+    return { message: effort, action: { kind: 'setGoal', dailyGoal: plan.suggestedGoal } };
+  }
+  return { message: `Dein Tagesziel reicht. ${effort}` };
+}
