@@ -7,7 +7,7 @@ import { developmentSettings } from '../developmentSettings';
 import { PanelSection } from '../panel/PanelSection';
 import { type FakeBillingState, grantSubscription } from './fakeBilling';
 
-const SLOW_STORE_DELAY_MS = 5000;
+const SLOW_STORE_DELAY_MS = 12_000;
 const FAULTS = [
   { fault: 'pending', label: 'Purchase pends' },
   { fault: 'cancelled', label: 'Purchase is cancelled' },

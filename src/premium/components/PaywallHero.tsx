@@ -12,7 +12,7 @@ type HeroTexts = { title: string; message: string };
 
 const DEFAULT_TEXTS: HeroTexts = {
   title: 'Ohne Limit lernen',
-  message: 'Übe so viel, wie du bis zur Prüfung brauchst.',
+  message: 'Übe so viel, wie du willst.',
 };
 
 const TEXTS_BY_REASON = new Map<string | undefined, HeroTexts>(

@@ -1,13 +1,21 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
 import { Notice } from '@/ui/Notice';
 
 import { useReminderProblem } from '../hooks/useReminderProblem';
 
+const PERMISSION_TITLE = 'Mitteilungen sind aus';
+
 export function ReminderProblemNotice(): ReactNode {
   const { reminders } = useServices();
   const problem = useReminderProblem();
+
+  useEffect(() => {
+    if (problem === 'permissionDenied') AccessibilityInfo.announceForAccessibility(PERMISSION_TITLE);
+  }, [problem]);
+
   if (problem === undefined) return null;
   if (problem === 'schedulingFailed') {
     return (
@@ -22,7 +30,7 @@ export function ReminderProblemNotice(): ReactNode {
     <Notice
       icon="notifications-off"
       tone="highlight"
-      title="Mitteilungen sind aus"
+      title={PERMISSION_TITLE}
       message="Tippe hier und erlaube sie in den Systemeinstellungen."
       onPress={() => void reminders.openSystemSettings()}
     />

@@ -24,7 +24,9 @@ function DailyGoalRow(): ReactNode {
           </Text>
         </View>
       </Row>
-      <DailyGoalStepper />
+      <View style={styles.goalStepper}>
+        <DailyGoalStepper />
+      </View>
     </Row>
   );
 }
@@ -52,5 +54,6 @@ export function LearningSection(): ReactNode {
 const styles = StyleSheet.create({
   goalRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, rowGap: spacing.sm },
   goalLabel: { columnGap: spacing.md, maxWidth: '100%' },
+  goalStepper: { marginLeft: 'auto' },
   goalTexts: { flexShrink: 1 },
 });

@@ -11,7 +11,8 @@ export function LegalScreen({ document }: { document: LegalDocument }): ReactNod
   return (
     <Screen header={<ScreenHeader title={document.title} />}>
       {document.sections.map(({ heading, paragraphs }) => (
-        <Card key={heading}>
+        // A focusable section lets a hardware keyboard scroll the text.
+        <Card key={heading} tabIndex={0}>
           <Text variant="bodyStrong" role="heading">
             {heading}
           </Text>

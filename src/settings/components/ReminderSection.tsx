@@ -30,7 +30,7 @@ export function ReminderSection(): ReactNode {
         <SwitchRow
           icon="notifications"
           title="Erinnerung"
-          subtitle="Täglich, bis dein Ziel erreicht ist"
+          subtitle="Wenn dein Tagesziel offen ist"
           value={reminderEnabled || isRequesting}
           onChange={toggleReminder}
         />

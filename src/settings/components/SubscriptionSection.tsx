@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { FREE_QUESTIONS_PER_DAY, FREE_SHEET_NUMBER } from '@/premium/access';
 import { useAccess } from '@/premium/hooks/useAccess';
 import { type CachedEntitlement, useCachedEntitlement } from '@/premium/hooks/useEntitlement';
 import { useStoreAction } from '@/premium/hooks/useStoreAction';
@@ -24,7 +23,7 @@ function describePremium({ expiresAt, isExpiryEstimated }: CachedEntitlement, no
 function describeFreeTier({ premium, isPending }: CachedEntitlement): string {
   if (isPending) return OUTCOME_NOTICES.pending.title;
   if (premium) return 'Wir konnten dein Abo nicht prüfen. Geh bitte online';
-  return `Gratis: ${FREE_QUESTIONS_PER_DAY} Fragen am Tag und Bogen ${FREE_SHEET_NUMBER}`;
+  return 'Du nutzt Seeklar gratis';
 }
 
 export function SubscriptionSection(): ReactNode {
@@ -54,7 +53,7 @@ export function SubscriptionSection(): ReactNode {
           <ListRow
             icon="sparkles"
             tone="highlight"
-            title="Premium freischalten"
+            title="Premium holen"
             subtitle={describeFreeTier(entitlement)}
             onPress={() => router.navigate('/paywall')}
           />

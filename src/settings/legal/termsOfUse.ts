@@ -7,12 +7,12 @@ import type { LegalDocument } from './legalDocument';
 export function getTermsOfUse(operator: Operator): LegalDocument {
   const { account, company, inStore } = getStorePhrases();
   return {
-    title: 'Nutzungsbedingungen',
+    title: 'Nutzungs\u00ADbedingungen',
     sections: [
       {
         heading: 'Was Seeklar ist',
         paragraphs: [
-          `Seeklar hilft dir, für die Theorieprüfung zum Sportbootführerschein See zu lernen. Anbieter ist ${operator.name}. Du darfst die App für deine eigene Vorbereitung nutzen.`,
+          `Seeklar hilft dir, für die Theorieprüfung zum SBF See zu lernen. Anbieter ist ${operator.name}. Du darfst die App für deine eigene Vorbereitung nutzen.`,
           'Die App ersetzt weder Ausbildung noch amtliche Vorschriften und ist nicht zur Navigation geeignet. Dass du die Prüfung bestehst, können wir nicht zusagen.',
         ],
       },
