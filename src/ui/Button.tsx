@@ -24,6 +24,8 @@ type ButtonProps = ButtonAction & {
   isDisabled?: boolean;
   /** Shows a spinner and ignores taps. */
   isBusy?: boolean;
+  /** Limits large text where the button shares a row that cannot wrap. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -35,6 +37,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
+  maxFontSizeMultiplier = 2,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -55,7 +58,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={foreground} isCentered style={styles.label}>
+      <Text
+        variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
               variant="secondaryStrong"
               color={isSelected ? 'text' : 'textSecondary'}
               isCentered
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
             >
               {option.label}
             </Text>
@@ -57,5 +57,5 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radius.pill,
     justifyContent: 'center',
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(7, 16, 29, 0.12)' },
+  selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 3px rgba(7, 16, 29, 0.12)' },
 }));

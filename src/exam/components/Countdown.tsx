@@ -43,7 +43,7 @@ export function Countdown({ startedAt, durationSec }: AttemptTiming): ReactNode 
       style={[styles.pill, isWarning && styles.warning]}
     >
       {isWarning && <Icon name="alarm" size={20} color="incorrect" />}
-      <Text variant="heading" color={isWarning ? 'incorrect' : 'text'} isTabular maxFontSizeMultiplier={1.2}>
+      <Text variant="heading" color={isWarning ? 'incorrect' : 'text'} isTabular maxFontSizeMultiplier={1.1}>
         {time}
       </Text>
     </Row>

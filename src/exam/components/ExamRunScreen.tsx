@@ -38,7 +38,15 @@ function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
       header={
         <ScreenHeader
           dismiss="close"
-          trailing={<Button label="Abgeben" variant="secondary" isCompact onPress={() => setOverlay('submit')} />}
+          trailing={
+            <Button
+              label="Abgeben"
+              variant="secondary"
+              isCompact
+              maxFontSizeMultiplier={1.15}
+              onPress={() => setOverlay('submit')}
+            />
+          }
         >
           <Countdown startedAt={startedAt} durationSec={durationSec} />
         </ScreenHeader>

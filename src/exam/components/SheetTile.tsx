@@ -40,7 +40,7 @@ export function SheetTile({ sheetNumber, variant, bestAttempt, isLocked }: Sheet
         color={bestAttempt ? resultColor : 'textSecondary'}
         maxFontSizeMultiplier={1.4}
       >
-        {bestAttempt ? formatScore(bestAttempt) : 'Offen'}
+        {bestAttempt ? formatScore(bestAttempt) : 'Neu'}
       </Text>
     </TouchableCard>
   );

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { emulateFontScale } from './fontScale';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -12,27 +14,6 @@ const VARIANTS = [
   { name: 'small', colorScheme: 'dark', viewport: SMALL_VIEWPORT },
   { name: 'large-text', colorScheme: 'light', viewport: SMALL_VIEWPORT, fontScale: 2 },
 ];
-
-/** Runs in the page. Scales each text as a phone does, up to its `maxFontSizeMultiplier`, which the preview ignores. */
-function applyFontScale(fontScale) {
-  function getMaxMultiplier(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey], depth = 0; fiber && depth < 6; fiber = fiber.return, depth++) {
-      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
-    }
-    return 1;
-  }
-  const rules = [...document.querySelectorAll('[dir="auto"], span, input, textarea')].map((element, index) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = Math.min(fontScale, getMaxMultiplier(element));
-    element.dataset.fontScaleIndex = index;
-    return `[data-font-scale-index="${index}"] { font-size: ${parseFloat(fontSize) * scale}px !important; line-height: ${parseFloat(lineHeight) * scale}px !important }`;
-  });
-  document.head.append(
-    Object.assign(document.createElement('style'), { id: 'font-scale', textContent: rules.join('\n') }),
-  );
-}
 
 async function findAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -48,16 +29,13 @@ export async function captureScreen(page, name) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(300);
-    if (fontScale) await page.evaluate(applyFontScale, fontScale);
+    if (fontScale) await emulateFontScale(page, fontScale);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`,
       style: '[data-testid="control-panel-handle"] { display: none }',
     });
     if (isAudited) expect.soft(await findAccessibilityViolations(page), `${name}.${variantName}`).toEqual([]);
   }
-  await page.evaluate(() => {
-    document.getElementById('font-scale').remove();
-    document.querySelectorAll('[data-font-scale-index]').forEach((element) => delete element.dataset.fontScaleIndex);
-  });
+  await emulateFontScale(page, 1);
   await page.setViewportSize(REGULAR_VIEWPORT);
 }
