@@ -9,7 +9,7 @@ import { LicenceStep } from './LicenceStep';
 import { ReminderStep } from './ReminderStep';
 import { WelcomeStep } from './WelcomeStep';
 
-const STEPS = [WelcomeStep, LicenceStep, ExamDateStep, GoalStep, ReminderStep];
+const STEPS = [WelcomeStep, LicenceStep, GoalStep, ExamDateStep, ReminderStep];
 
 export function OnboardingScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
