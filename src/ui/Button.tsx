@@ -18,6 +18,8 @@ const VARIANT_COLORS = {
 export type ButtonAction = { label: string; onPress: () => void };
 
 type ButtonProps = ButtonAction & {
+  /** Shown in place of `label`, which screen readers still read. */
+  shortLabel?: string;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   isCompact?: boolean;
@@ -31,6 +33,7 @@ type ButtonProps = ButtonAction & {
 
 export function Button({
   label,
+  shortLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -65,7 +68,7 @@ export function Button({
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
-        {label}
+        {shortLabel}
       </Text>
     </Touchable>
   );

@@ -12,8 +12,8 @@ import { Touchable } from '@/ui/Touchable';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 const OPTIONS = [
-  { value: false, title: 'Nein, noch nicht', subtitle: 'Prüfung mit Basisfragen: 30 Fragen in 60 Minuten' },
-  { value: true, title: 'Ja, den habe ich', subtitle: 'Prüfung ohne Basisfragen: 23 Fragen in 50 Minuten' },
+  { value: false, title: 'Nein, noch nicht', subtitle: '30 Fragen in 60 Minuten' },
+  { value: true, title: 'Ja, den habe ich', subtitle: 'Nur 23 Fragen in 50 Minuten' },
 ];
 
 export function LicenceStep({ onNext, ...stepProps }: StepProps): ReactNode {

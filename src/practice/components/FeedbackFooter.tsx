@@ -5,7 +5,6 @@ import type { Question } from '@/content/schema';
 import { formatLevel } from '@/progress/components/LevelDot';
 import { openArticle, openSimulator } from '@/questions/questionLinks';
 import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
@@ -42,12 +41,11 @@ export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps
       <Row style={styles.actions}>
         <Button label="Wiki" icon="book-outline" variant="secondary" onPress={() => openArticle(question.wikiId)} />
         {scenarioId !== undefined && (
-          <IconButton
+          <Button
             label="Lichter-Simulator"
-            icon="moon"
-            color="primary"
-            background="primaryContainer"
-            size={52}
+            shortLabel="Lichter"
+            icon="moon-outline"
+            variant="secondary"
             onPress={() => openSimulator(scenarioId, question.lightConfigId)}
           />
         )}
