@@ -45,7 +45,7 @@ export const anchoredAndAground: ScenarioDefinition = {
       rule: 'Rot über Rot zusammen mit einem Ankerlicht: Ein Fahrzeug unter 50 m sitzt fest.',
       dayRule: AGROUND_DAY_RULE,
       wikiId: 'anchored-and-aground',
-      distractorIds: ['aground-over-50', 'not-under-command-stopped', 'restricted-stopped'],
+      distractorIds: ['aground-over-50', 'not-under-command-stopped', 'anchored-under-50'],
     },
     {
       id: 'aground-over-50',

@@ -10,10 +10,15 @@ import { towing } from './towing';
 const scenarioDefinitions = [powerAndSail, towing, hampered, anchoredAndAground, fishing, specialVessels];
 const configDefinitions = scenarioDefinitions.flatMap((scenario) => scenario.configurations);
 
+/** Joins a length to its unit with a no-break space, so "50 m" never wraps. */
+function joinUnits(text: string): string {
+  return text.replace(/(\d) m\b/g, '$1\u00A0m');
+}
+
 function getVesselType(configId: string): string {
   const definition = configDefinitions.find(({ id }) => id === configId);
   if (!definition) throw new Error(`Unknown light configuration id "${configId}" in distractorIds`);
-  return definition.vesselType;
+  return joinUnits(definition.vesselType);
 }
 
 function createConfig({ distractorIds, ...definition }: ConfigDefinition): LightConfig {
@@ -21,7 +26,10 @@ function createConfig({ distractorIds, ...definition }: ConfigDefinition): Light
     hasDeckLighting: false,
     dayShapes: [],
     ...definition,
-    options: [definition.vesselType, ...distractorIds.map(getVesselType)],
+    vesselType: joinUnits(definition.vesselType),
+    rule: joinUnits(definition.rule),
+    dayRule: joinUnits(definition.dayRule),
+    options: [definition.id, ...distractorIds].map(getVesselType),
     correctIndex: 0,
   };
 }

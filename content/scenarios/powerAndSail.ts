@@ -3,7 +3,7 @@ import { cargoShipUnderwayLights } from './fittings';
 import { createAllRoundLight, createMastheadLight, createSidelights, createSternLight } from './lights';
 
 const yachtSideAndSternLights = [...createSidelights([4.2, 1.7, 0.9]), createSternLight([-5.8, 1.7, 0])];
-const tricolourLights = [...createSidelights([1, 13, 0.12]), createSternLight([1, 13, 0])].map((light) => ({
+const tricolourLights = [...createSidelights([1, 13, 0.3]), createSternLight([1, 13, 0])].map((light) => ({
   ...light,
   name: 'Dreifarbenlaterne',
 }));

@@ -1,22 +1,28 @@
-import { clamp, meanBy, minBy, range, sumBy } from 'es-toolkit';
+import { clamp, meanBy, range, sortBy, sumBy } from 'es-toolkit';
+
 import type { ScreenPoint, Viewport } from './camera';
 
 type Rectangle = { x: number; y: number; width: number; height: number };
 
 export type LabelRequest = { lines: string[]; points: ScreenPoint[] };
 export type PlacedLabel = LabelRequest & Rectangle;
+type Layout = { labels: PlacedLabel[]; cost: number };
 
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_LINE_HEIGHT = 14;
 /** Upper estimate for Inter SemiBold, so that labels can be placed without measuring text. */
 const CHARACTER_WIDTH = 6.6;
-const LABEL_PADDING = { x: 7, y: 3 };
+const LABEL_PADDING = { x: 6, y: 3 };
 const EDGE_MARGIN = 4;
-const LIGHT_CLEARANCE = 9;
-const CANDIDATE_GAPS = [12, 24, 40, 60, 85];
+const LIGHT_CLEARANCE = 8;
+const LABEL_GAP = 2;
+/** The approximate band below the horizon that a hull occupies. */
+const HULL_HEIGHT = 20;
+const CANDIDATE_GAPS = [12, 22, 36, 54, 80, 115];
 const CANDIDATE_DIRECTION_COUNT = 16;
 /** Costs in points of leader line: per square point of overlap, and per light that a leader line passes over. */
 const OVERLAP_COST = 50;
+const HULL_OVERLAP_COST = 0.04;
 const CROSSING_COST = 60;
 
 function getOverlapArea(first: Rectangle, second: Rectangle): number {
@@ -70,17 +76,31 @@ function getLeaderCost(candidate: Rectangle, point: ScreenPoint, lightPoints: Sc
   return length + CROSSING_COST * crossedLights.length;
 }
 
-/** Places each label inside `viewport`, near its lights and clear of all lights and of the labels before it. */
-export function placeLabels(requests: LabelRequest[], viewport: Viewport): PlacedLabel[] {
+/** Places each label inside `viewport`, near its lights, clear of all lights and labels, and off the hull if it can. */
+export function placeLabels(requests: LabelRequest[], viewport: Viewport, horizonY: number): PlacedLabel[] {
   const lightPoints = requests.flatMap((request) => request.points);
-  const obstacles = lightPoints.map((point) => expandRectangle({ ...point, width: 0, height: 0 }, LIGHT_CLEARANCE));
-  return requests.map((request) => {
-    const candidates = getCandidates(request, viewport);
-    const getCost = (candidate: Rectangle): number =>
-      OVERLAP_COST * sumBy(obstacles, (obstacle) => getOverlapArea(candidate, obstacle)) +
-      meanBy(request.points, (point) => getLeaderCost(candidate, point, lightPoints));
-    const rectangle = minBy(candidates, getCost) ?? candidates[0];
-    obstacles.push(expandRectangle(rectangle, 2));
-    return { ...request, ...rectangle };
-  });
+  const lightAreas = lightPoints.map((point) => expandRectangle({ ...point, width: 0, height: 0 }, LIGHT_CLEARANCE));
+  const hullArea = { x: 0, y: horizonY, width: viewport.width, height: HULL_HEIGHT };
+
+  function placeInOrder(orderedRequests: LabelRequest[]): Layout {
+    const layout: Layout = { labels: [], cost: 0 };
+    for (const request of orderedRequests) {
+      const obstacles = [...lightAreas, ...layout.labels.map((label) => expandRectangle(label, LABEL_GAP))];
+      const choices = getCandidates(request, viewport).map((rectangle) => ({
+        rectangle,
+        cost:
+          OVERLAP_COST * sumBy(obstacles, (obstacle) => getOverlapArea(rectangle, obstacle)) +
+          HULL_OVERLAP_COST * getOverlapArea(rectangle, hullArea) +
+          meanBy(request.points, (point) => getLeaderCost(rectangle, point, lightPoints)),
+      }));
+      const [{ rectangle, cost }] = sortBy(choices, ['cost']);
+      layout.labels.push({ ...request, ...rectangle });
+      layout.cost += cost;
+    }
+    return layout;
+  }
+
+  // Placement is greedy, so the order matters: try from the left, from the right and the tallest stacks first.
+  const orders = [requests, [...requests].reverse(), sortBy(requests, [({ points }) => -points.length])];
+  return sortBy(orders.map(placeInOrder), ['cost'])[0].labels;
 }

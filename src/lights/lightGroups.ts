@@ -1,5 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit';
+
 import type { Light, LightConfig } from '@/content/scenarioSchema';
+
 import { getVisibleLights } from './arcs';
 import { projectPosition, type Camera, type ScreenPoint } from './camera';
 import { LIGHT_COLOURS } from './lightColours';

@@ -1,6 +1,8 @@
 import { union } from 'es-toolkit';
+
 import type { LightConfig } from '@/content/scenarioSchema';
 import { shuffleItems } from '@/services/random';
+
 import { getIdentifyingBearings } from './startBearing';
 
 /** For downloaded content whose configuration has no identifying bearing. The learner can still orbit the vessel. */

@@ -1,4 +1,5 @@
 import type { LightConfig } from '@/content/scenarioSchema';
+
 import { getVisibleLights } from './arcs';
 import { getCamera, projectPosition, type Viewport } from './camera';
 

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+
 import { SimulatorScreen } from '@/lights/components/SimulatorScreen';
 
 export default function SimulatorRoute(): ReactNode {

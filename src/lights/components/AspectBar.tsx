@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
+
 import { getAspectName } from '../aspect';
 import type { Orbit } from '../hooks/useOrbit';
 

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import type { LightConfig } from '@/content/scenarioSchema';
 import { radius } from '@/ui/tokens';
+
 import { FlatScene } from './FlatScene';
 
-const WIDTH = 112;
-const HEIGHT = 84;
+const WIDTH = 88;
+const HEIGHT = 68;
 const BEARING_DEG = 58;
 
 export function ConfigThumbnail({ config }: { config: LightConfig }): ReactNode {

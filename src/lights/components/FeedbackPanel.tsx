@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import type { LightConfig } from '@/content/scenarioSchema';
+import { openArticle } from '@/questions/questionLinks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -35,11 +36,11 @@ export function FeedbackPanel({
         <Card>
           <Row>
             <Icon name={isCorrect ? 'checkmark-circle' : 'close-circle'} color={tone} />
-            <Text variant="secondaryStrong" color={tone} style={styles.flexible}>
+            <Text variant="secondaryStrong" color={tone} maxFontSizeMultiplier={1.3} style={styles.flexible}>
               {isCorrect ? 'Richtig erkannt' : 'Leider falsch. Richtig ist:'}
             </Text>
           </Row>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.3}>
             {config.vesselType}
           </Text>
           <Text variant="answer">{isDaylight ? config.dayRule : config.rule}</Text>
@@ -65,7 +66,7 @@ export function FeedbackPanel({
           color="primary"
           background="primaryContainer"
           size={FOOTER_BUTTON_SIZE}
-          onPress={() => router.push(`/wiki/${config.wikiId}`)}
+          onPress={() => openArticle(config.wikiId)}
         />
         <Button label="Weiter" onPress={onContinue} style={styles.flexible} />
       </Row>

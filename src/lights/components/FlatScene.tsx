@@ -1,19 +1,32 @@
 import { range } from 'es-toolkit';
 import { useId, type ReactNode } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+
 import type { Light, LightConfig } from '@/content/scenarioSchema';
 import { COLORS_BY_SCHEME } from '@/ui/tokens';
+
 import { getVisibleLights } from '../arcs';
-import { getCamera, getLightRadius, projectPosition, type Camera, type Viewport } from '../camera';
+import { getCamera, getUncoveredShare, projectPosition, type Camera, type Viewport } from '../camera';
 import { createDayShapes } from '../geometry/dayShapes';
 import { PAINTS } from '../geometry/paints';
 import { createVesselModel } from '../geometry/vesselModel';
 import { LIGHT_COLOURS } from '../lightColours';
 import { getSilhouettePath } from '../silhouette';
 
-const NIGHT_PALETTE = { zenith: '#030713', horizon: '#1A3152', sea: '#0C1B31', vessel: '#03070F' };
+const NIGHT_PALETTE = { zenith: '#030713', horizon: '#22406B', sea: '#10233F', vessel: '#03070F' };
 const DAY_PALETTE = { zenith: '#2A68B8', horizon: '#DCEBF5', sea: '#2F6590', vessel: '#66788A' };
 const RIPPLE_COUNT = 10;
+const SQUARE_POINTS_PER_STAR = 1400;
+
+/** Evenly scattered dots, as zero-length strokes with round caps. */
+function getStarPath(width: number, height: number): string {
+  return range(Math.round((width * height) / SQUARE_POINTS_PER_STAR))
+    .map(
+      (index) =>
+        `M${(((index * index * 0.618) % 1) * width).toFixed(1)} ${(((index * 0.7549) % 1) * height).toFixed(1)}h0.1`,
+    )
+    .join('');
+}
 
 type FlatLightProps = { light: Light; camera: Camera; haloId: string };
 
@@ -21,7 +34,7 @@ function FlatLight({ light, camera, haloId }: FlatLightProps): ReactNode {
   const { hex } = LIGHT_COLOURS[light.colour];
   const { x, y } = projectPosition(camera, light.position);
   const waterlineY = projectPosition(camera, [light.position[0], 0, light.position[2]]).y;
-  const radius = getLightRadius(camera);
+  const radius = camera.lightRadius;
   return (
     <G testID={`flat-light-${light.colour}`}>
       {range(RIPPLE_COUNT).map((index) => {
@@ -72,7 +85,11 @@ export function FlatScene({ config, viewport, height, bearingDeg, isDaylight = f
   const palette = isDaylight ? DAY_PALETTE : NIGHT_PALETTE;
   const camera = getCamera(config.hull, bearingDeg, viewport);
   const horizonOffset = camera.center.y / height;
-  const lights = getVisibleLights(config.lights, bearingDeg).filter((light) => !isDaylight || light.flashing);
+  const visibleLights = getVisibleLights(config.lights, bearingDeg);
+  const visiblePositions = visibleLights.map((light) => light.position);
+  const lights = visibleLights.filter(
+    (light) => (!isDaylight || light.flashing) && getUncoveredShare(camera, light.position, visiblePositions) > 0,
+  );
   const dayShapes = isDaylight ? createDayShapes(config) : [];
   const vesselPath = getSilhouettePath(createVesselModel(config.hull), camera);
   return (
@@ -93,13 +110,21 @@ export function FlatScene({ config, viewport, height, bearingDeg, isDaylight = f
         ))}
       </Defs>
       <Rect width={viewport.width} height={height} fill={`url(#${id}backdrop)`} />
+      {!isDaylight && (
+        <Path
+          d={getStarPath(viewport.width, camera.center.y * 0.8)}
+          stroke={PAINTS.white}
+          strokeOpacity={0.4}
+          strokeLinecap="round"
+        />
+      )}
       <Path d={vesselPath} fill={palette.vessel} />
       {config.hasDeckLighting && !isDaylight && (
         <>
           <LinearGradient id={`${id}deck`} x1={0} y1={1} x2={0} y2={0}>
-            <Stop offset={0.05} stopColor={PAINTS.ochre} stopOpacity={0} />
-            <Stop offset={0.22} stopColor={PAINTS.ochre} stopOpacity={0.85} />
-            <Stop offset={0.45} stopColor={PAINTS.ochre} stopOpacity={0} />
+            <Stop offset={0.12} stopColor={PAINTS.ochre} stopOpacity={0} />
+            <Stop offset={0.24} stopColor={PAINTS.ochre} stopOpacity={0.6} />
+            <Stop offset={0.38} stopColor={PAINTS.ochre} stopOpacity={0} />
           </LinearGradient>
           <Path d={vesselPath} fill={`url(#${id}deck)`} />
         </>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+
 import { Text } from '@/ui/Text';
 import { defineStyles, useColors } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
+
 import type { Viewport } from '../camera';
 import { getLeaderEnd, LABEL_FONT_SIZE, LABEL_LINE_HEIGHT, placeLabels } from '../labelLayout';
 import type { LightGroup } from '../lightGroups';
@@ -11,10 +13,16 @@ import type { LightGroup } from '../lightGroups';
 /** Leader lines start this many points from a light's centre, outside its core. */
 const LEADER_GAP = 6;
 
-type LightLabelsProps = { groups: LightGroup[]; viewport: Viewport; showsNames: boolean; showsColours: boolean };
+type LightLabelsProps = {
+  groups: LightGroup[];
+  viewport: Viewport;
+  horizonY: number;
+  showsNames: boolean;
+  showsColours: boolean;
+};
 
 /** Covers the canvas. Screen readers get the same facts from the label of the scene. */
-export function LightLabels({ groups, viewport, showsNames, showsColours }: LightLabelsProps): ReactNode {
+export function LightLabels({ groups, viewport, horizonY, showsNames, showsColours }: LightLabelsProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const labels = placeLabels(
@@ -23,6 +31,7 @@ export function LightLabels({ groups, viewport, showsNames, showsColours }: Ligh
       points,
     })),
     viewport,
+    horizonY,
   );
   return (
     <View aria-hidden style={styles.overlay}>

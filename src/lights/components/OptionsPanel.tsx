@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import { AnswerOption } from '@/ui/AnswerOption';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+
 import type { Task } from '../round';
 
 type OptionsPanelProps = { task: Task; onSelect(optionIndex: number): void };

@@ -1,16 +1,19 @@
 import { partition } from 'es-toolkit';
-import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import type { LightScenario } from '@/content/scenarioSchema';
+import { openArticle } from '@/questions/questionLinks';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup, SectionTitle } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { closeScreen } from '@/ui/navigation';
+import { ResultHeader } from '@/ui/ResultHeader';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { spacing } from '@/ui/tokens';
+
 import { ConfigThumbnail } from './ConfigThumbnail';
 
 type RoundSummaryProps = { scenario: LightScenario; missedIds: string[]; onRestart(): void };
@@ -26,17 +29,17 @@ export function RoundSummary({ scenario, missedIds, onRestart }: RoundSummaryPro
     <Screen
       header={<ScreenHeader dismiss="close" title={title} />}
       footer={
-        <Row>
+        <Row style={styles.buttons}>
           <Button label="Noch einmal" variant="secondary" onPress={onRestart} style={styles.button} />
           <Button label="Fertig" onPress={closeScreen} style={styles.button} />
         </Row>
       }
     >
-      <EmptyState
+      <ResultHeader
         icon="checkmark-circle"
         tone="correct"
-        title="Alle Lichter erkannt"
-        message={`${firstTryConfigs.length} von ${configurations.length} beim ersten Versuch`}
+        title="Alle erkannt"
+        subtitle={`${firstTryConfigs.length} von ${configurations.length} beim ersten Versuch`}
       />
       {sections.map((section) => (
         <Fragment key={section.title}>
@@ -48,7 +51,7 @@ export function RoundSummary({ scenario, missedIds, onRestart }: RoundSummaryPro
                 title={config.vesselType}
                 label={`${config.vesselType}, im Wiki nachlesen`}
                 leading={<ConfigThumbnail config={config} />}
-                onPress={() => router.push(`/wiki/${config.wikiId}`)}
+                onPress={() => openArticle(config.wikiId)}
               />
             ))}
           </ListGroup>
@@ -58,4 +61,4 @@ export function RoundSummary({ scenario, missedIds, onRestart }: RoundSummaryPro
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap', rowGap: spacing.sm }, button: { flexGrow: 1 } });

@@ -1,7 +1,9 @@
 import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import type { LightConfig } from '@/content/scenarioSchema';
+
 import type { Viewport } from '../camera';
 import { useIsInFront } from '../hooks/useIsInFront';
 import type { Orbit } from '../hooks/useOrbit';

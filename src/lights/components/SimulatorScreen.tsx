@@ -1,9 +1,11 @@
-import { Stack } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+
+import { acquireContentLock } from '@/content/contentLock';
 import { useContent } from '@/content/hooks/useContent';
 import type { LightScenario } from '@/content/scenarioSchema';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { ColorSchemeContext } from '@/ui/theme';
+
 import { useRound } from '../hooks/useRound';
 import { RoundSummary } from './RoundSummary';
 import { SimulatorHeader } from './SimulatorHeader';
@@ -22,8 +24,6 @@ function Simulator({ scenario, allScenarios, firstConfigId }: SimulatorProps): R
   const totalCount = scenario.configurations.length;
   return (
     <ColorSchemeContext value="dark">
-      {/* The swipe-back gesture of iOS would compete with the orbit gesture. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <TaskView
         header={<SimulatorHeader recognisedCount={totalCount - round.queue.length} totalCount={totalCount} />}
         task={task}
@@ -36,8 +36,8 @@ function Simulator({ scenario, allScenarios, firstConfigId }: SimulatorProps): R
 }
 
 export function SimulatorScreen({ scenarioId, configId }: { scenarioId: string; configId?: string }): ReactNode {
-  // A content update must not change the scenario during a round.
-  const [scenarios] = useState(useContent().scenarios);
+  const { scenarios } = useContent();
+  useEffect(() => acquireContentLock(), []);
   const scenario = scenarios.find(({ id }) => id === scenarioId);
   if (!scenario) return <NotFoundScreen title="Dieses Szenario gibt es nicht" />;
   if (configId !== undefined && !scenario.configurations.some(({ id }) => id === configId)) {

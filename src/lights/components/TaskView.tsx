@@ -4,9 +4,11 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused } from 'expo-router';
+
 import { usePreferences } from '@/preferences/hooks/usePreferences';
 import { defineStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
+
 import { getAspectName } from '../aspect';
 import { getCamera, type Viewport } from '../camera';
 import { useOrbit } from '../hooks/useOrbit';
@@ -41,11 +43,8 @@ export function TaskView({ header, task, selectedIndex, onSelect, onContinue }: 
   const [isDaylight, setIsDaylight] = useState(false);
   const { config } = task;
   const isAnswered = selectedIndex !== undefined;
-  const groups = getLightGroups(
-    config,
-    orbit.bearingDeg,
-    getCamera(config.hull, orbit.bearingDeg, viewport ?? SMALLEST_VIEWPORT),
-  );
+  const camera = getCamera(config.hull, orbit.bearingDeg, viewport ?? SMALLEST_VIEWPORT);
+  const groups = getLightGroups(config, orbit.bearingDeg, camera);
   const showsLabels = (isAnswered || namesLightColours) && !isDaylight && !orbit.isMoving;
   const sceneDescription = isDaylight
     ? config.dayRule
@@ -67,7 +66,13 @@ export function TaskView({ header, task, selectedIndex, onSelect, onContinue }: 
         <Scene config={config} viewport={viewport} orbit={orbit} isAnswered={isAnswered} isDaylight={isDaylight} />
       )}
       {viewport && showsLabels && (
-        <LightLabels groups={groups} viewport={viewport} showsNames={isAnswered} showsColours={namesLightColours} />
+        <LightLabels
+          groups={groups}
+          viewport={viewport}
+          horizonY={camera.center.y}
+          showsNames={isAnswered}
+          showsColours={namesLightColours}
+        />
       )}
       {header}
       <GestureDetector gesture={orbit.panGesture}>

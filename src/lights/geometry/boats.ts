@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
+
 import type { Position } from '@/content/scenarioSchema';
+
 import { HULL_DIMENSIONS } from '../hullDimensions';
 import { createCabin, createMasts, createRadar } from './fittings';
 import { createHullBody, createRailing, createSideDiscs, type HullForm } from './hullBody';

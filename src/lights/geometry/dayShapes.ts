@@ -1,4 +1,5 @@
 import type { DayShape, LightConfig } from '@/content/scenarioSchema';
+
 import { HULL_DIMENSIONS } from '../hullDimensions';
 import { PAINTS } from './paints';
 import { createLathe, createRod, createSphere, createSurface, type Triangle } from './primitives';

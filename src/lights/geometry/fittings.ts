@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+
 import type { HullDimensions } from '../hullDimensions';
 import { PAINTS } from './paints';
 import { createBox, createLathe, createRod, type Box, type Triangle } from './primitives';

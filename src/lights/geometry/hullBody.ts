@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
+
 import type { Position } from '@/content/scenarioSchema';
+
 import type { HullBody } from '../hullDimensions';
 import { PAINTS } from './paints';
 import { createPolygon, createRod, createSurface, mirrorTriangles, type Triangle } from './primitives';

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+
 import type { Position } from '@/content/scenarioSchema';
 
 /** Winding is arbitrary: the shader lights both sides. `colour` is `#RRGGBB` by daylight. */

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+
 import { HULL_DIMENSIONS } from '../hullDimensions';
 import { createCabin, createFunnel, createMasts, createRadar } from './fittings';
 import { createHullBody, createRailing, createSideDiscs, type HullForm } from './hullBody';

@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
+
 import type { Position } from '@/content/scenarioSchema';
+
 import type { HullBody, HullDimensions } from '../hullDimensions';
 import { createCabin, createFunnel, createMasts } from './fittings';
 import { createHullBody, createSideDiscs, type HullForm } from './hullBody';

@@ -1,4 +1,5 @@
 import type { HullKind } from '@/content/scenarioSchema';
+
 import { COASTER_SCALE, CUTTER_SCALE, HULL_DIMENSIONS } from '../hullDimensions';
 import { createMotorBoat, createPatrolBoat, createSailingYacht } from './boats';
 import { scaleTriangles, type Triangle } from './primitives';

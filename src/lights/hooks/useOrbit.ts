@@ -1,5 +1,4 @@
-import { debounce } from 'es-toolkit';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -10,15 +9,15 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { getAspectName, getNextRotationStep, snapBearingToBow } from '../aspect';
 import type { Task } from '../round';
 
 const DEGREES_PER_POINT = 0.45;
 const DECELERATION_PER_MS = 0.994;
 const STEP_DURATION_MS = 250;
-const REST_DELAY_MS = 150;
 
-/** What React renders. During a drag it changes only when the aspect's name does, never per frame. */
+/** What React renders. While the view moves, `bearingDeg` changes only with the aspect's name, never per frame. */
 type OrbitView = { bearingDeg: number; isMoving: boolean };
 
 export type Orbit = OrbitView & {
@@ -30,69 +29,69 @@ export type Orbit = OrbitView & {
   rotateByStep(direction: 1 | -1): void;
 };
 
-type BearingTracker = { getBearing(): number; track(angleDeg: number): void; reset(bearingDeg: number): void };
-
-function createBearingTracker(initialView: OrbitView, onViewChange: (view: OrbitView) => void): BearingTracker {
-  let view = initialView;
-  let liveBearingDeg = initialView.bearingDeg;
-
-  function publishView(isMoving: boolean): void {
-    view = { bearingDeg: liveBearingDeg, isMoving };
-    onViewChange(view);
-  }
-  const publishRest = debounce(() => publishView(false), REST_DELAY_MS);
-
-  return {
-    getBearing: () => liveBearingDeg,
-    track(angleDeg) {
-      const bearingDeg = snapBearingToBow(angleDeg);
-      if (bearingDeg === liveBearingDeg) return;
-      liveBearingDeg = bearingDeg;
-      if (!view.isMoving || getAspectName(bearingDeg) !== getAspectName(view.bearingDeg)) publishView(true);
-      publishRest();
-    },
-    reset(bearingDeg) {
-      publishRest.cancel();
-      liveBearingDeg = bearingDeg;
-      publishView(false);
-    },
-  };
-}
-
 /** The observer's bearing from the vessel. Each new `task` moves it to the task's start bearing. */
 export function useOrbit(task: Task): Orbit {
   const angle = useSharedValue(task.startBearingDeg);
-  // Rapid taps step from the target of the running animation, not from the angle it has reached.
+  // Rapid taps step from the target of the running animation, not from the angle that it has reached.
   const stepTarget = useSharedValue<number | null>(null);
-  const [view, setView] = useState<OrbitView>({ bearingDeg: task.startBearingDeg, isMoving: false });
-  const [{ getBearing, track, reset }] = useState(() => createBearingTracker(view, setView));
+  const liveBearing = useRef(task.startBearingDeg);
+  const initialView = { task, bearingDeg: task.startBearingDeg, isMoving: false };
+  const [view, setView] = useState(initialView);
+  if (view.task !== task) setView(initialView);
 
   useLayoutEffect(() => {
     angle.set(task.startBearingDeg);
     stepTarget.set(null);
-    reset(task.startBearingDeg);
-  }, [task, angle, stepTarget, reset]);
+    liveBearing.current = task.startBearingDeg;
+  }, [task, angle, stepTarget]);
+
+  function startMoving(): void {
+    setView((current) => ({ ...current, isMoving: true }));
+  }
+
+  function stopMoving(angleDeg: number): void {
+    setView((current) => ({ ...current, bearingDeg: snapBearingToBow(angleDeg), isMoving: false }));
+  }
+
+  function trackAngle(angleDeg: number): void {
+    const bearingDeg = snapBearingToBow(angleDeg);
+    const hasAspectChanged = getAspectName(bearingDeg) !== getAspectName(liveBearing.current);
+    liveBearing.current = bearingDeg;
+    if (hasAspectChanged) setView((current) => (current.isMoving ? { ...current, bearingDeg } : current));
+  }
 
   useAnimatedReaction(
     () => angle.get(),
-    (angleDeg) => scheduleOnRN(track, angleDeg),
+    (angleDeg) => scheduleOnRN(trackAngle, angleDeg),
   );
 
   const panGesture = Gesture.Pan()
-    .onBegin(() => {
+    .onStart(() => {
       cancelAnimation(angle);
       stepTarget.set(null);
+      scheduleOnRN(startMoving);
     })
     .onChange(({ changeX }) => angle.set(angle.get() + changeX * DEGREES_PER_POINT))
-    .onEnd(({ velocityX }) =>
-      angle.set(withDecay({ velocity: velocityX * DEGREES_PER_POINT, deceleration: DECELERATION_PER_MS })),
-    );
+    .onEnd(({ velocityX }) => {
+      const inertia = { velocity: velocityX * DEGREES_PER_POINT, deceleration: DECELERATION_PER_MS };
+      angle.set(
+        withDecay(inertia, (isFinished) => {
+          if (isFinished) scheduleOnRN(stopMoving, angle.get());
+        }),
+      );
+    });
 
   function rotateByStep(direction: 1 | -1): void {
     const targetDeg = getNextRotationStep(stepTarget.get() ?? angle.get(), direction);
     stepTarget.set(targetDeg);
-    angle.set(withTiming(targetDeg, { duration: STEP_DURATION_MS }));
+    startMoving();
+    angle.set(
+      withTiming(targetDeg, { duration: STEP_DURATION_MS }, (isFinished) => {
+        if (isFinished) scheduleOnRN(stopMoving, targetDeg);
+      }),
+    );
   }
 
-  return { ...view, angle, getLiveBearing: getBearing, panGesture, rotateByStep };
+  const { bearingDeg, isMoving } = view;
+  return { bearingDeg, isMoving, angle, getLiveBearing: () => liveBearing.current, panGesture, rotateByStep };
 }

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+
 import type { LightScenario } from '@/content/scenarioSchema';
 import { useServices } from '@/services/ServicesContext';
 import { announceOutcome } from '@/ui/outcome';
+
 import { createRound, createTask, recordAnswer, type Round, type Task } from '../round';
 
 type RoundState = {

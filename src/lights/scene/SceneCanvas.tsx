@@ -1,5 +1,6 @@
 import { Canvas, type RootState } from '@react-three/fiber';
 import type { ReactNode } from 'react';
+
 import { SceneContent, type SceneContentProps } from './SceneContent';
 
 export type SceneCanvasProps = SceneContentProps & {

@@ -1,8 +1,10 @@
 /* eslint-disable react/no-unknown-property -- The elements are three.js objects, not DOM elements. */
 import { useFrame } from '@react-three/fiber';
+import { noop } from 'es-toolkit';
 import { Fragment, useMemo, useState, type ReactNode } from 'react';
-import type { ShaderMaterialParameters } from 'three';
+import type { BufferAttribute, BufferGeometry, ShaderMaterialParameters } from 'three';
 import { DoubleSide } from 'three/src/constants.js';
+
 import { createDayShapes } from '../geometry/dayShapes';
 import { createVertexBuffers, type VertexBuffers } from '../geometry/vertexBuffers';
 import { createVesselModel } from '../geometry/vesselModel';
@@ -20,6 +22,17 @@ const LAYERS = {
   glow: { renderOrder: 4, shader: glowShader, hasDepth: false },
 };
 
+/**
+ * Attaches without ever detaching. A string `attach` removes the attribute before the geometry is disposed,
+ * so three would never delete its GPU buffer.
+ */
+function attachAttribute(name: string): (geometry: BufferGeometry, attribute: BufferAttribute) => () => void {
+  return (geometry, attribute) => {
+    geometry.setAttribute(name, attribute);
+    return noop;
+  };
+}
+
 type LayerMeshProps = {
   layer: keyof typeof LAYERS;
   uniforms: ShaderMaterialParameters['uniforms'];
@@ -36,9 +49,9 @@ function LayerMesh({ layer, uniforms, buffers }: LayerMeshProps): ReactNode {
     <mesh renderOrder={renderOrder} frustumCulled={false}>
       {buffers ? (
         <bufferGeometry>
-          <bufferAttribute attach="attributes-position" args={[buffers.positions, 3]} />
-          <bufferAttribute attach="attributes-normal" args={[buffers.normals, 3]} />
-          <bufferAttribute attach="attributes-paint" args={[buffers.colours, 3]} />
+          <bufferAttribute attach={attachAttribute('position')} args={[buffers.positions, 3]} />
+          <bufferAttribute attach={attachAttribute('normal')} args={[buffers.normals, 3]} />
+          <bufferAttribute attach={attachAttribute('paint')} args={[buffers.colours, 3]} />
         </bufferGeometry>
       ) : (
         <planeGeometry />

@@ -72,11 +72,13 @@ export const glitterShader = {
       float width = uLightRadius * (1.15 + 0.015 * offset.y);
       float across = (offset.x + slope.x * width * 1.7) / width;
       // Each height is mirrored by a different slope, so stacked lights glint on different ripples.
-      float mismatch = (slope.y - (0.55 * vLightHeight - offset.y) / 120.0) / 0.2;
+      float mismatch = (slope.y - (0.4 * vLightHeight - offset.y) / 140.0) / 0.2;
       float glint = exp(-across * across - mismatch * mismatch);
       float sheen = 0.07 * exp(-offset.x * offset.x / (9.0 * width * width));
       float edge = 1.0 - smoothstep(9.0, 13.0, abs(offset.x) / uLightRadius);
-      float envelope = smoothstep(1.0, 8.0 + 0.12 * vLightHeight, offset.y) * edge * (1.0 - getFade(vScreen));
+      // The path ends before the text of the aspect indicator.
+      float tail = 1.0 - smoothstep(uFadeRange.x - 22.0, uFadeRange.x + 36.0, vScreen.y);
+      float envelope = smoothstep(1.0, 8.0 + 0.12 * vLightHeight, offset.y) * edge * tail;
       float brightness = (0.8 * glint + sheen) * envelope * uLightIntensity * (1.0 - uDaylight);
       gl_FragColor = vec4(uLightColour * brightness, 0.5 * brightness);
     }

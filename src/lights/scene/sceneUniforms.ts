@@ -1,7 +1,8 @@
 import type { Light, LightConfig } from '@/content/scenarioSchema';
 import { COLORS_BY_SCHEME } from '@/ui/tokens';
-import { isLightLit, isLightVisible } from '../arcs';
-import { getCamera, getLightRadius, type Viewport } from '../camera';
+
+import { getVisibleLights, isLightLit, isLightVisible } from '../arcs';
+import { getCamera, getUncoveredShare, type Camera, type Viewport } from '../camera';
 import { parseHexColour } from '../geometry/vertexBuffers';
 import { LIGHT_COLOURS } from '../lightColours';
 import { MAX_SPILL_LIGHT_COUNT } from './vesselShaders';
@@ -67,14 +68,13 @@ export function createLightUniforms(light: Light): LightUniforms {
   };
 }
 
-function updateCamera(uniforms: SceneUniforms, { config, bearingDeg, viewport, canvasSize }: SceneFrame): void {
-  const camera = getCamera(config.hull, bearingDeg, viewport);
+function updateCamera(uniforms: SceneUniforms, camera: Camera, { viewport, canvasSize }: SceneFrame): void {
   uniforms.uEye.value = camera.eye;
   uniforms.uForward.value = camera.forward;
   uniforms.uDistance.value = camera.distance;
   uniforms.uFocalLength.value = camera.focalLength;
   uniforms.uCenter.value = [camera.center.x, camera.center.y];
-  uniforms.uLightRadius.value = getLightRadius(camera);
+  uniforms.uLightRadius.value = camera.lightRadius;
   uniforms.uCanvasSize.value = [canvasSize.width, canvasSize.height];
   const fadeOriginY = viewport.top + viewport.height + DAYLIGHT_FADE_SHIFT * uniforms.uDaylight.value;
   uniforms.uFadeRange.value = FADE_OFFSETS.map((offset) => fadeOriginY + offset);
@@ -92,15 +92,20 @@ function updateAmbience(uniforms: SceneUniforms, frame: SceneFrame): void {
 
 /** `lightUniforms` has one entry per light of `frame.config`. */
 export function updateUniforms(uniforms: SceneUniforms, lightUniforms: LightUniforms[], frame: SceneFrame): void {
+  const { config, bearingDeg, viewport } = frame;
+  const camera = getCamera(config.hull, bearingDeg, viewport);
+  const visiblePositions = getVisibleLights(config.lights, bearingDeg).map((light) => light.position);
   updateAmbience(uniforms, frame);
-  updateCamera(uniforms, frame);
+  updateCamera(uniforms, camera, frame);
   uniforms.uSpillColours.value.fill(0);
-  frame.config.lights.forEach((light, index) => {
+  config.lights.forEach((light, index) => {
     const { uLightIntensity, uLightColour } = lightUniforms[index];
-    const isOn = isLightVisible(light, frame.bearingDeg) && isLightLit(light, frame.elapsedSeconds);
+    const isOn = isLightVisible(light, bearingDeg) && isLightLit(light, frame.elapsedSeconds);
     // The blue flashing light is the only one that also runs by day.
     const daylightDimming = light.flashing ? 0 : uniforms.uDaylight.value;
-    uLightIntensity.value = isOn ? 1 - daylightDimming : 0;
+    uLightIntensity.value = isOn
+      ? (1 - daylightDimming) * getUncoveredShare(camera, light.position, visiblePositions)
+      : 0;
     if (isOn && index < MAX_SPILL_LIGHT_COUNT) {
       uniforms.uSpillPositions.value.set(light.position, index * 3);
       uniforms.uSpillColours.value.set(uLightColour.value, index * 3);

@@ -1,3 +1,5 @@
+import { PERSPECTIVE_STRENGTH } from '../camera';
+
 // GLSL that the scene's shaders share. Screen positions are in points from the canvas's top left corner,
 // and colours are display values: the shaders write them without tone mapping or colour conversion.
 
@@ -21,7 +23,7 @@ export const CAMERA_GLSL = /* glsl */ `
   // Returns the screen position in xy and the depth in metres in z.
   vec3 projectPosition(vec3 world) {
     vec3 offset = world - uEye;
-    float depth = dot(offset.xz, uForward);
+    float depth = mix(uDistance, dot(offset.xz, uForward), ${PERSPECTIVE_STRENGTH});
     return vec3(uCenter + vec2(dot(offset.xz, getRight()), -offset.y) * uFocalLength / depth, depth);
   }
 

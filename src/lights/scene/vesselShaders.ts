@@ -21,8 +21,8 @@ function createVertexShader(ySign: 1 | -1): string {
       vNormal = normal;
       vColour = paint;
       vec3 screen = projectPosition(vWorld * vec3(1.0, ${ySign}.0, 1.0));
-      // The depth range is 0.67 to 2 times uDistance. It is narrow because Android's depth buffer has 16 bits.
-      gl_Position = vec4(getClipPosition(screen.xy) * screen.z, 2.0 * (screen.z - uDistance), screen.z);
+      // The depth range is 0.89 to 1.14 times uDistance. It is narrow because Android's depth buffer has 16 bits.
+      gl_Position = vec4(getClipPosition(screen.xy) * screen.z, 8.0 * (screen.z - uDistance), screen.z);
     }
   `;
 }

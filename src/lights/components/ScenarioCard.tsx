@@ -1,0 +1,45 @@
+import { maxBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { LightScenario } from '@/content/scenarioSchema';
+import { openSimulator } from '@/questions/questionLinks';
+import { formatCount } from '@/ui/format';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { defineStyles } from '@/ui/theme';
+import { radius, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+
+import { FlatScene } from './FlatScene';
+
+const PICTURE_HEIGHT = 132;
+const BEARING_DEG = 58;
+
+export function ScenarioCard({ scenario: { id, title, configurations } }: { scenario: LightScenario }): ReactNode {
+  const styles = useStyles();
+  const width = useWindowDimensions().width - 2 * spacing.lg;
+  const subtitle = formatCount(configurations.length, 'Fahrzeug', 'Fahrzeuge');
+  const coverConfig = maxBy(configurations, (config) => config.lights.length) ?? configurations[0];
+  return (
+    <Touchable label={`${title}, ${subtitle}`} onPress={() => openSimulator(id)} style={styles.card}>
+      <View aria-hidden>
+        <FlatScene
+          config={coverConfig}
+          viewport={{ top: 0, width, height: PICTURE_HEIGHT }}
+          height={PICTURE_HEIGHT}
+          bearingDeg={BEARING_DEG}
+        />
+      </View>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles((colors) => ({
+  card: { backgroundColor: colors.surface, borderRadius: radius.card, overflow: 'hidden' },
+}));
