@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import PostalMime, { type Email } from 'postal-mime';
@@ -20,19 +21,21 @@ export interface SmtpListener extends Mailbox {
   restart(): Promise<void>;
 }
 
+/** Rejects if the client disconnects before the end of the mail. */
+async function receiveMail(mailbox: Mailbox, stream: Readable): Promise<void> {
+  const mail = await PostalMime.parse(await buffer(stream));
+  mailbox.attempts.push(mail);
+  if (mailbox.mode === 'stall') return new Promise(() => {});
+  if (mailbox.mode === 'reject') throw Object.assign(new Error('Rejected'), { responseCode: 550 });
+  mailbox.acceptedMails.push(mail);
+}
+
 async function listenOnLoopback(mailbox: Mailbox, port: number): Promise<SMTPServer> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onData: async (stream, _session, callback) => {
-      const mail = await PostalMime.parse(await buffer(stream));
-      mailbox.attempts.push(mail);
-      if (mailbox.mode === 'stall') return;
-      if (mailbox.mode === 'reject') return callback(Object.assign(new Error('Rejected'), { responseCode: 550 }));
-      mailbox.acceptedMails.push(mail);
-      callback();
-    },
+    onData: (stream, _session, callback) => void receiveMail(mailbox, stream).then(() => callback(), callback),
   });
   // A killed client resets its connection, which the listener reports as an error event.
   server.on('error', () => {});
