@@ -41,7 +41,7 @@ export function describeCompassError({ deviationDeg, year }: Voyage): string {
 export function addVariationLookup(exercise: Exercise, { year, variationDeg }: Voyage): Exercise & ChartContext {
   const { variation, position } = COMPASS_ROSE;
   const currentVariation = formatVariationMinutes(getVariationMinutes(variation, year));
-  const lookupStep = `Die Kompassrose nennt ${formatChartedVariation(variation)}. Mit der jährlichen Änderung sind das ${year} ${currentVariation}, gerundet ${formatCorrection(variationDeg)}.`;
+  const lookupStep = `Die Kompassrose nennt ${formatChartedVariation(variation)}. Mit der jährlichen Änderung ergibt das für ${year} den Wert ${currentVariation}, gerundet ${formatCorrection(variationDeg)}.`;
   return {
     ...exercise,
     solutionSteps: [lookupStep, ...exercise.solutionSteps],
