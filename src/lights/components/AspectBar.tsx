@@ -25,7 +25,7 @@ function AspectDial({ angle }: Pick<Orbit, 'angle'>): ReactNode {
         <Circle cx={22} cy={22} r={18} fill={colors.scrim} stroke={colors.level0} />
         <Path d="M22 11C26 15 26.5 20 26.5 24L26 32H18L17.5 24C17.5 20 18 15 22 11Z" fill={colors.textSecondary} />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, rotation]}>
+      <Animated.View testID="aspect-dial" style={[StyleSheet.absoluteFill, rotation]}>
         <Svg width={MIN_TOUCH_SIZE} height={MIN_TOUCH_SIZE} viewBox="0 0 44 44">
           <Path d="M22 4L13 20Q22 25 31 20Z" fill={colors.primary} opacity={0.22} />
           <Circle cx={22} cy={4} r={4} fill={colors.primary} />

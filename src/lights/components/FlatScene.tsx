@@ -108,6 +108,11 @@ export function FlatScene({ config, viewport, height, bearingDeg, isDaylight = f
             <Stop offset={1} stopColor={hex} stopOpacity={0} />
           </RadialGradient>
         ))}
+        <LinearGradient id={`${id}deck`} x1={0} y1={1} x2={0} y2={0}>
+          <Stop offset={0.12} stopColor={PAINTS.ochre} stopOpacity={0} />
+          <Stop offset={0.24} stopColor={PAINTS.ochre} stopOpacity={0.6} />
+          <Stop offset={0.38} stopColor={PAINTS.ochre} stopOpacity={0} />
+        </LinearGradient>
       </Defs>
       <Rect width={viewport.width} height={height} fill={`url(#${id}backdrop)`} />
       {!isDaylight && (
@@ -119,16 +124,7 @@ export function FlatScene({ config, viewport, height, bearingDeg, isDaylight = f
         />
       )}
       <Path d={vesselPath} fill={palette.vessel} />
-      {config.hasDeckLighting && !isDaylight && (
-        <>
-          <LinearGradient id={`${id}deck`} x1={0} y1={1} x2={0} y2={0}>
-            <Stop offset={0.12} stopColor={PAINTS.ochre} stopOpacity={0} />
-            <Stop offset={0.24} stopColor={PAINTS.ochre} stopOpacity={0.6} />
-            <Stop offset={0.38} stopColor={PAINTS.ochre} stopOpacity={0} />
-          </LinearGradient>
-          <Path d={vesselPath} fill={`url(#${id}deck)`} />
-        </>
-      )}
+      {config.hasDeckLighting && !isDaylight && <Path d={vesselPath} fill={`url(#${id}deck)`} />}
       {[PAINTS.black, PAINTS.red].map((paint) => (
         <Path
           key={paint}

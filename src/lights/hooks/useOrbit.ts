@@ -67,15 +67,21 @@ export function useOrbit(task: Task): Orbit {
 
   const panGesture = Gesture.Pan()
     .onStart(() => {
+      'worklet';
       cancelAnimation(angle);
       stepTarget.set(null);
       scheduleOnRN(startMoving);
     })
-    .onChange(({ changeX }) => angle.set(angle.get() + changeX * DEGREES_PER_POINT))
+    .onChange(({ changeX }) => {
+      'worklet';
+      angle.set(angle.get() + changeX * DEGREES_PER_POINT);
+    })
     .onEnd(({ velocityX }) => {
+      'worklet';
       const inertia = { velocity: velocityX * DEGREES_PER_POINT, deceleration: DECELERATION_PER_MS };
       angle.set(
         withDecay(inertia, (isFinished) => {
+          'worklet';
           if (isFinished) scheduleOnRN(stopMoving, angle.get());
         }),
       );
@@ -87,6 +93,7 @@ export function useOrbit(task: Task): Orbit {
     startMoving();
     angle.set(
       withTiming(targetDeg, { duration: STEP_DURATION_MS }, (isFinished) => {
+        'worklet';
         if (isFinished) scheduleOnRN(stopMoving, targetDeg);
       }),
     );
