@@ -17,6 +17,7 @@ import { createFakeBilling } from './billing/fakeBilling';
 import { SAMPLE_OPERATOR } from './billing/sampleOperator';
 import { developmentSettings } from './developmentSettings';
 import { developmentReminders } from './reminders/developmentReminders';
+import { scaleContent } from './scaleContent';
 
 /** Offline if the device is offline or the control panel says so. */
 function createSwitchableNetwork(): Network {
@@ -61,7 +62,7 @@ export function createDevelopmentServices(): Services {
     // The browser preview has no Appearance.setColorScheme.
     appearance: { applyTheme: (theme) => Appearance.setColorScheme?.(theme === 'system' ? 'unspecified' : theme) },
     soundPlayer: createDeviceSoundPlayer(),
-    loadBundledContent,
+    loadBundledContent: () => scaleContent(loadBundledContent(), developmentSettings.contentCopyCount),
     getRandomNumber: Math.random,
     createUuid: randomUUID,
   };

@@ -10,6 +10,8 @@ export const developmentSettings = proxy({
   clockOffsetMs: 0,
   isOffline: false,
   failsWrites: false,
+  /** Multiplies the bundled content at the next launch. */
+  contentCopyCount: 1,
   deniesNotifications: false,
   ...INITIAL_BILLING_STATE,
 });

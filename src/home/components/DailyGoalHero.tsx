@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useContent } from '@/content/hooks/useContent';
 import { usePreferences } from '@/preferences/hooks/usePreferences';
 import type { Access } from '@/premium/access';
 import { useAccess } from '@/premium/hooks/useAccess';
+import { getCard } from '@/progress/cardBox';
 import { countStreakDays, getDailyLog } from '@/progress/dailyLog';
 import { useProgress } from '@/progress/hooks/useProgress';
 import { useCurrentTime } from '@/services/currentTime';
@@ -30,13 +32,14 @@ function describeRemainingQuestions({ isPremium, remainingFreeQuestions }: Acces
 
 export function DailyGoalHero(): ReactNode {
   const { dailyGoal } = usePreferences();
+  const { questions } = useContent();
   const { cards, dailyLogs } = useProgress();
   const access = useAccess();
   const now = useCurrentTime();
   const { answeredCount } = getDailyLog(dailyLogs, now);
   const streakDays = countStreakDays(dailyLogs, now);
   const isGoalReached = answeredCount >= dailyGoal;
-  const hasStarted = Object.values(cards).some((card) => card.level > 0);
+  const hasStarted = questions.some((question) => getCard(cards, question.id).level > 0);
 
   return (
     <View style={styles.hero}>
