@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
-
 import type { Services } from '@/services/services';
 
 import { developmentSettings } from '../developmentSettings';

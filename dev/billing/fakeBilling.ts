@@ -1,7 +1,6 @@
 import { addMonths, isAfter } from 'date-fns';
 import { delay } from 'es-toolkit';
 import { subscribeKey } from 'valtio/utils';
-
 import { type Billing, BillingError, type BillingErrorCode, type StoreEntitlement } from '@/services/billing';
 import { isOnline } from '@/services/connectivity';
 import type { Clock } from '@/services/services';

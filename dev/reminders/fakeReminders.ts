@@ -1,5 +1,4 @@
 import { proxy, ref } from 'valtio';
-
 import type { Reminders, ScheduledReminder } from '@/services/reminders';
 
 export type FakeRemindersState = { deniesNotifications: boolean };

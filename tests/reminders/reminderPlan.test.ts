@@ -1,5 +1,5 @@
 import { isSameDay, lightFormat } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { planReminders } from '@/reminders/reminderPlan';
 import { shiftTimeField } from '@/reminders/reminderTime';

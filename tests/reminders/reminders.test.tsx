@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { lightFormat } from 'date-fns';
 
 import { preferencesStore } from '@/preferences/hooks/usePreferences';
@@ -6,6 +6,7 @@ import { preferencesStore } from '@/preferences/hooks/usePreferences';
 import { advanceTime, createLearnerServices, launchApp, pressButton, pressElement } from '../support/app';
 import { returnToForeground } from '../support/foreground';
 import { getAnswerButton, getQuestion } from '../support/questions';
+import { isSwitchOn, setSwitch } from '../support/switches';
 import { createTestServices } from '../support/testServices';
 
 type TestServices = ReturnType<typeof createTestServices>;
@@ -15,15 +16,6 @@ const HINT_NAME = /^Mitteilungen sind aus/;
 function getNextReminder({ reminders }: TestServices): string | undefined {
   const reminder = reminders.schedule.reminders.at(0);
   return reminder && lightFormat(reminder.date, 'yyyy-MM-dd HH:mm');
-}
-
-function getSwitch() {
-  return screen.getByRole('switch', { name: 'Erinnerung' });
-}
-
-async function setSwitch(value: boolean): Promise<void> {
-  await act(async () => fireEvent(getSwitch(), 'valueChange', value));
-  await advanceTime(400);
 }
 
 function createRemindedServices(answeredCount = 0): TestServices {
@@ -36,7 +28,7 @@ function createRemindedServices(answeredCount = 0): TestServices {
 describe('onboarding', () => {
   async function openReminderStep(services: TestServices): Promise<void> {
     await launchApp('/', services);
-    for (const label of ['Los geht’s', 'Weiter', 'Weiter']) await pressButton(label);
+    for (const label of ['Los geht’s', 'Weiter', 'Weiter', 'Noch kein Termin']) await pressButton(label);
   }
 
   it('schedules the chosen time', async () => {
@@ -74,14 +66,14 @@ describe('permission', () => {
   async function enableWithoutPermission(): Promise<TestServices> {
     const services = await launchApp('/settings');
     services.reminders.state.deniesNotifications = true;
-    await setSwitch(true);
+    await setSwitch('Erinnerung', true);
     return services;
   }
 
   it('turns the switch off with a hint when it is denied', async () => {
     await enableWithoutPermission();
 
-    expect(getSwitch()).not.toBeChecked();
+    expect(isSwitchOn('Erinnerung')).toBe(false);
     expect(screen.getByRole('button', { name: HINT_NAME })).toBeVisible();
   });
 
@@ -149,7 +141,7 @@ describe('schedule', () => {
 
   it('is empty after the reminder is turned off', async () => {
     const { reminders } = await launchApp('/settings', createRemindedServices());
-    await setSwitch(false);
+    await setSwitch('Erinnerung', false);
 
     expect(reminders.schedule.reminders).toEqual([]);
   });
@@ -157,7 +149,7 @@ describe('schedule', () => {
   it('reports a scheduling failure', async () => {
     const { reminders } = await launchApp('/settings');
     jest.spyOn(reminders, 'replaceSchedule').mockRejectedValue(new Error('Simulated failure'));
-    await setSwitch(true);
+    await setSwitch('Erinnerung', true);
 
     expect(screen.getByText(/Die Erinnerung ließ sich nicht einrichten/)).toBeVisible();
   });

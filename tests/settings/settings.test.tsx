@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { chartworkStore } from '@/chartwork/hooks/useChartwork';
 import { loadBundledContent } from '@/content/bundledContent';
@@ -6,8 +6,9 @@ import { preferencesStore } from '@/preferences/hooks/usePreferences';
 import { entitlementStore } from '@/premium/hooks/useEntitlement';
 import { progressStore } from '@/progress/hooks/useProgress';
 
-import { advanceTime, createLearnerServices, launchApp, pressButton } from '../support/app';
+import { createLearnerServices, launchApp, pressButton } from '../support/app';
 import { createCard } from '../support/cards';
+import { setSwitch } from '../support/switches';
 
 describe('preferences', () => {
   it('applies the chosen theme to native controls', async () => {
@@ -26,10 +27,7 @@ describe('preferences', () => {
 
   it('stores the inland licence', async () => {
     const { storage } = await launchApp('/settings');
-    await act(async () =>
-      fireEvent(screen.getByRole('switch', { name: 'Ich habe den SBF Binnen' }), 'valueChange', true),
-    );
-    await advanceTime(10);
+    await setSwitch('Ich habe den SBF Binnen', true);
 
     expect(storage.readStore(preferencesStore).holdsInlandLicence).toBe(true);
   });

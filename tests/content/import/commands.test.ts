@@ -8,7 +8,7 @@ import { createPdf } from './support/createPdf';
 
 const IMPORT_SCRIPT = 'content/import/main.ts';
 const VERIFY_SCRIPT = 'content/import/verify.ts';
-const TEST_EDITION_SCRIPT = 'tests/content/import/support/importTestEdition.ts';
+const TEST_EDITION_SCRIPT = require.resolve('./support/importTestEdition.ts');
 
 let directory: string;
 

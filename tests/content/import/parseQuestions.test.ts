@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { layoutLines, type Line } from '../../../content/import/layoutLines';
 import { parseQuestions } from '../../../content/import/parseQuestions';
