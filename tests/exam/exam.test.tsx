@@ -256,7 +256,7 @@ describe('exam result', () => {
     expect(screen.getByText(/^Bogen 1 · 0 von 30 richtig/)).toBeOnTheScreen();
   });
 
-  // A submission writes the session, the progress, the history, and the session again.
+  // A submission writes the session, the history, the progress and the session again.
   it.each([0, 1, 2, 3])('applies a submission once when storage fails after %i writes', async (writeCount) => {
     const services = await startSheet();
     await answerCurrentQuestion(basicIds[0]);

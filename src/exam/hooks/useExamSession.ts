@@ -55,13 +55,15 @@ export function startAttempt(sheet: ExamSheet, variant: ExamVariant, services: A
   updateExamSession({ runningAttempt: createAttempt(getContent(), sheet, variant, services), unseenAttemptId: null });
 }
 
-/** Both steps are idempotent, so repeating them after a kill changes cards and history exactly once. */
+/** Every step is idempotent, so repeating them after a kill changes cards and history exactly once. */
 export async function applyPendingSubmissions(): Promise<void> {
+  if (getExamSession().pendingSubmissions.length === 0) return;
+  getExamSession().pendingSubmissions.forEach(({ attempt }) => addToExamHistory(attempt));
+  // Cards change only once the log entry is stored. Otherwise a restart could resume an attempt that they include.
+  await waitForWrites();
   const submissions = getExamSession().pendingSubmissions;
-  if (submissions.length === 0) return;
   for (const { attempt, gradedAnswers } of submissions) {
     recordExamAnswers(attempt.id, gradedAnswers, new Date(attempt.finishedAt));
-    addToExamHistory(attempt);
   }
   await waitForWrites();
   updateExamSession({
