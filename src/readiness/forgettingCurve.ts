@@ -24,6 +24,10 @@ export function getMemoryState({ correctStreak, wrongCount }: CardState): Memory
   return { streak: Math.min(correctStreak, MAX_STREAK), wasMissed: wrongCount > 0 };
 }
 
+export function isNewState({ streak, wasMissed }: MemoryState): boolean {
+  return streak === 0 && !wasMissed;
+}
+
 export function getStateAfterCorrect({ streak, wasMissed }: MemoryState): MemoryState {
   return { streak: Math.min(streak + 1, MAX_STREAK), wasMissed };
 }
@@ -35,8 +39,9 @@ export function getElapsedDays({ lastAnsweredAt }: CardState, now: Date): number
 }
 
 /** Probability of a correct answer `elapsedDays` after the last one. It decays hyperbolically toward guessing. */
-export function getCorrectProbability({ streak, wasMissed }: MemoryState, elapsedDays: number): number {
-  if (streak === 0 && !wasMissed) return GUESS_PROBABILITY;
+export function getCorrectProbability(state: MemoryState, elapsedDays: number): number {
+  if (isNewState(state)) return GUESS_PROBABILITY;
+  const { streak, wasMissed } = state;
   const halfLifeDays = (wasMissed ? HALF_LIFE_DAYS.missed : HALF_LIFE_DAYS.neverMissed)[streak];
   const peak = streak === 0 ? PEAK_AFTER_MISTAKE : PEAK_AFTER_CORRECT;
   return GUESS_PROBABILITY + ((peak - GUESS_PROBABILITY) * halfLifeDays) / (halfLifeDays + elapsedDays);

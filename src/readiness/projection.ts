@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { getCard } from '@/progress/cardBox';
 import { getSheetQuestionIds } from '@/progress/passRule';
@@ -8,16 +8,19 @@ import {
   getElapsedDays,
   getMemoryState,
   getStateAfterCorrect,
+  isNewState,
   type MemoryState,
   RELEARNED_STATE,
 } from './forgettingCurve';
 import type { ReadinessInput } from './readiness';
 
 /** Bounds the cost of a projection. Beyond it, one step covers several days. */
-const MAX_STEP_COUNT = 16;
+const MAX_STEP_COUNT = 24;
+/** The recommendation keeps begun questions at about this probability before it starts new ones. */
+const MAINTAINED_PROBABILITY = 0.85;
 
 /** Questions with the same state and a similar age. Projecting cohorts makes the cost independent of the catalogue. */
-export type Cohort = {
+type Cohort = {
   state: MemoryState;
   /** Days from now, negative in the past. */
   lastAnswerDay: number;
@@ -69,11 +72,14 @@ function scaleCohort(cohort: Cohort, share: number, state: MemoryState, lastAnsw
   return { state, lastAnswerDay, questionCount: questionCount * share, appearanceCount: appearanceCount * share };
 }
 
-/** The cohorts after `answerCount` answers on `day`, spent on the weakest questions first. */
+/** The cohorts after `answerCount` answers on `day`, spent on the weakest begun questions and then on new ones. */
 function projectPractice(cohorts: Cohort[], day: number, answerCount: number): Cohort[] {
   const rankedCohorts = cohorts
-    .map((cohort) => ({ cohort, probability: getCohortProbability(cohort, day) }))
-    .sort((first, second) => first.probability - second.probability);
+    .map((cohort) => {
+      const probability = getCohortProbability(cohort, day);
+      return { cohort, probability, rank: isNewState(cohort.state) ? MAINTAINED_PROBABILITY : probability };
+    })
+    .sort((first, second) => first.rank - second.rank);
   const waitingCohorts: Cohort[] = [];
   const practisedCohorts = new Map<number, Cohort>();
   let remainingAnswers = answerCount;
@@ -93,13 +99,21 @@ function projectPractice(cohorts: Cohort[], day: number, answerCount: number): C
   return [...waitingCohorts, ...practisedCohorts.values()];
 }
 
+/** The first day of each step, then the exam day. Steps shrink toward the exam, where a day matters most. */
+function getStepBoundaries(dayCount: number): number[] {
+  const stepCount = Math.min(dayCount, MAX_STEP_COUNT);
+  return range(stepCount + 1).map(
+    (stepIndex) => stepIndex + (dayCount - stepCount) * (1 - (1 - stepIndex / stepCount) ** 2),
+  );
+}
+
 /** Mean probability of a correct answer in an exam `dayCount` days from now, if the goal is met on each day before. */
 export function projectCorrectProbability(cohorts: Cohort[], { dayCount, dailyGoal, answeredToday }: Schedule): number {
-  const stepCount = Math.min(dayCount, MAX_STEP_COUNT);
-  const stepDays = dayCount / stepCount;
+  const boundaries = getStepBoundaries(dayCount);
   let projectedCohorts = cohorts;
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const middleDay = stepIndex * stepDays + (stepDays - 1) / 2;
+  for (let stepIndex = 0; stepIndex < boundaries.length - 1; stepIndex++) {
+    const stepDays = boundaries[stepIndex + 1] - boundaries[stepIndex];
+    const middleDay = boundaries[stepIndex] + (stepDays - 1) / 2;
     const usedAnswers = stepIndex === 0 ? Math.min(answeredToday, dailyGoal) : 0;
     projectedCohorts = projectPractice(projectedCohorts, middleDay, dailyGoal * stepDays - usedAnswers);
   }

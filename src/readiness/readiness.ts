@@ -19,7 +19,11 @@ export type ProbabilityLookup = (questionId: string) => number;
 /** A part of a sheet with its own threshold. */
 export type SheetPart = { kind: Question['kind']; questionIds: string[]; minCorrect: number };
 
-export type PartEstimate = Omit<SheetPart, 'questionIds'> & { questionCount: number; expectedCorrect: number };
+export type PartEstimate = Omit<SheetPart, 'questionIds'> & {
+  questionCount: number;
+  expectedCorrect: number;
+  passProbability: number;
+};
 
 export type TopicPotential = { topic: Topic; readinessIfMastered: number };
 
@@ -57,7 +61,7 @@ export function estimateReadiness(input: ReadinessInput): number {
   return getPassProbability(input.content.sheets, input.variant, createProbabilityLookup(input));
 }
 
-/** The expected score in each part of the variant, averaged over the sheets. */
+/** The expected score and the pass probability of each part of the variant, averaged over the sheets. */
 export function estimateParts(input: ReadinessInput): PartEstimate[] {
   const getProbability = createProbabilityLookup(input);
   const partsBySheet = input.content.sheets.map((sheet) => getSheetParts(sheet, input.variant));
@@ -66,6 +70,7 @@ export function estimateParts(input: ReadinessInput): PartEstimate[] {
     minCorrect,
     questionCount: questionIds.length,
     expectedCorrect: meanBy(partsBySheet, (parts) => sum(parts[partIndex].questionIds.map(getProbability))),
+    passProbability: meanBy(partsBySheet, (parts) => getSheetPassProbability([parts[partIndex]], getProbability)),
   }));
 }
 

@@ -1,7 +1,7 @@
 import type { Question } from '@/content/schema';
 import { getCard } from '@/progress/cardBox';
 
-import { getElapsedDays, PEAK_AFTER_CORRECT } from './forgettingCurve';
+import { getElapsedDays } from './forgettingCurve';
 import { getThresholdGradient, getThresholdProbability } from './poissonBinomial';
 import {
   createProbabilityLookup,
@@ -13,6 +13,10 @@ import {
 
 /** A question answered more recently waits behind all others, which moves its repeat to another day. */
 const MIN_REPEAT_GAP_DAYS = 16 / 24;
+/** Scales the probabilities behind the weights, so a mistake still matters on a sheet that looks certain. */
+const SAFETY_FACTOR = 0.95;
+/** A question above this probability counts as having nothing to gain. */
+const SUFFICIENT_PROBABILITY = 0.95;
 
 /**
  * By question id, how strongly the sheets' pass probabilities depend on that question: the derivative of the sum of
@@ -40,14 +44,20 @@ function getQuestionWeights(
 /** Orders `questions` by how much practising them now raises readiness. Ties keep their order. */
 export function sortByReadinessGain(questions: Question[], input: ReadinessInput): Question[] {
   const getProbability = createProbabilityLookup(input);
-  const weights = getQuestionWeights(input, getProbability);
+  const weights = getQuestionWeights(input, (questionId) => SAFETY_FACTOR * getProbability(questionId));
   return questions
     .map((question) => {
       const card = getCard(input.cards, question.id);
       const isRecent = card.lastAnsweredAt !== null && getElapsedDays(card, input.now) < MIN_REPEAT_GAP_DAYS;
-      const gain = (weights.get(question.id) ?? 0) * (PEAK_AFTER_CORRECT - getProbability(question.id));
-      return { question, isRecent, gain };
+      const probability = getProbability(question.id);
+      const gain = (weights.get(question.id) ?? 0) * Math.max(SUFFICIENT_PROBABILITY - probability, 0);
+      return { question, isRecent, gain, probability };
     })
-    .sort((first, second) => Number(first.isRecent) - Number(second.isRecent) || second.gain - first.gain)
+    .sort(
+      (first, second) =>
+        Number(first.isRecent) - Number(second.isRecent) ||
+        second.gain - first.gain ||
+        first.probability - second.probability,
+    )
     .map(({ question }) => question);
 }

@@ -28,7 +28,7 @@ export type PlanAdvice = {
   action?: { kind: 'chooseDate' } | { kind: 'showPremium' } | { kind: 'setGoal'; dailyGoal: number };
 };
 
-export function describeEffort({ isReachable, suggestedGoal }: Extract<StudyPlan, { kind: 'upcoming' }>): string {
+function describeEffort({ isReachable, suggestedGoal }: Extract<StudyPlan, { kind: 'upcoming' }>): string {
   return isReachable
     ? `Mit etwa ${suggestedGoal} Fragen am Tag bist du rechtzeitig bereit.`
     : `Das wird knapp, selbst mit ${suggestedGoal} Fragen am Tag. Jede Frage erhöht aber deine Chance.`;
@@ -46,12 +46,12 @@ export function getPlanAdvice(plan: StudyPlan, learner: { dailyGoal: number; isP
   const effort = describeEffort(plan);
   if (!learner.isPremium && plan.suggestedGoal > FREE_QUESTIONS_PER_DAY) {
     return {
-      message: `${effort} Die ${FREE_QUESTIONS_PER_DAY} Gratisfragen am Tag reichen bis dahin nicht.`,
+      message: `${effort} Die ${FREE_QUESTIONS_PER_DAY} Gratisfragen am Tag reichen dafür wohl nicht.`,
       action: { kind: 'showPremium' },
     };
   }
   if (plan.suggestedGoal > learner.dailyGoal) {
     return { message: effort, action: { kind: 'setGoal', dailyGoal: plan.suggestedGoal } };
   }
-  return { message: `Dein Tagesziel reicht. ${effort}` };
+  return { message: plan.isReachable ? `Dein Tagesziel reicht. ${effort}` : effort };
 }

@@ -41,4 +41,7 @@ export function ChartFrame({ label, axisLabels, axisInset = 0, renderMarks }: Ch
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: spacing.xs }, drawing: { height: CHART_HEIGHT } });
+const styles = StyleSheet.create({
+  frame: { marginTop: spacing.xs, gap: spacing.xs },
+  drawing: { height: CHART_HEIGHT },
+});

@@ -15,7 +15,7 @@ export function ExamDateSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   return (
-    <BottomSheet title="Prüfungstermin" onClose={onClose}>
+    <BottomSheet title="Dein Termin" onClose={onClose}>
       <MonthCalendar selectedDayKey={examDate} onSelect={saveExamDate} />
       {examDate !== null && <Button label="Termin entfernen" variant="plain" onPress={() => saveExamDate(null)} />}
     </BottomSheet>

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns';
+import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,10 +38,10 @@ function describeScore(attempt: FinishedAttempt): string {
 
 function ScoreLine({ attempts, width }: { attempts: FinishedAttempt[]; width: number }): ReactNode {
   const colors = useColors();
-  const columnWidth = (width - SCALE_WIDTH) / attempts.length;
+  const columnWidth = (width - SCALE_WIDTH - 2 * MARKER_RADIUS) / Math.max(attempts.length - 1, 1);
   const markers = attempts.map((attempt, index) => ({
     attempt,
-    x: SCALE_WIDTH + (index + 0.5) * columnWidth,
+    x: SCALE_WIDTH + MARKER_RADIUS + index * columnWidth,
     y: getY(countCorrectAnswers(attempt) / countAttemptQuestions(attempt)),
   }));
   return (
@@ -104,7 +105,7 @@ export function ExamTrendCard(): ReactNode {
         </Text>
         <ChartFrame
           label={`Ergebnisse, das älteste zuerst: ${recentAttempts.map(describeScore).join('; ')}`}
-          axisLabels={[dateLabels[0], dateLabels[dateLabels.length - 1]]}
+          axisLabels={uniq([dateLabels[0], dateLabels[dateLabels.length - 1]])}
           axisInset={SCALE_WIDTH}
           renderMarks={(width) => <ScoreLine attempts={recentAttempts} width={width} />}
         />

@@ -7,14 +7,15 @@ import { Text } from '@/ui/Text';
 import { ThresholdBar } from '@/ui/ThresholdBar';
 import { spacing } from '@/ui/tokens';
 
-import type { PartEstimate } from '../readiness';
+import { type PartEstimate, TARGET_READINESS } from '../readiness';
+import { formatReadiness } from '../wording';
 
 const PART_TITLES: Record<PartEstimate['kind'], string> = { basic: 'Basisfragen', specific: 'Spezifische Fragen' };
 
 export function PartEstimates({ parts }: { parts: PartEstimate[] }): ReactNode {
   return (
     <ListGroup>
-      {parts.map(({ kind, expectedCorrect, questionCount, minCorrect }) => (
+      {parts.map(({ kind, expectedCorrect, questionCount, minCorrect, passProbability }) => (
         <View key={kind} accessible style={styles.part}>
           <Row isSpread>
             <Text variant="bodyStrong">{PART_TITLES[kind]}</Text>
@@ -23,9 +24,12 @@ export function PartEstimates({ parts }: { parts: PartEstimate[] }): ReactNode {
           <ThresholdBar
             fraction={expectedCorrect / questionCount}
             thresholdFraction={minCorrect / questionCount}
-            color={expectedCorrect >= minCorrect ? 'level3' : 'primary'}
+            color={passProbability >= TARGET_READINESS ? 'level3' : 'primary'}
           />
-          <Text variant="secondary" color="textSecondary">{`Mindestens ${minCorrect} nötig`}</Text>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+          >{`Mindestens ${minCorrect} nötig · Chance ${formatReadiness(passProbability)}`}</Text>
         </View>
       ))}
     </ListGroup>
