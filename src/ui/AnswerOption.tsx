@@ -99,5 +99,5 @@ const useStyles = defineStyles((colors) => ({
     justifyContent: 'center',
   },
   selectedLetter: { backgroundColor: colors.primary },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));
