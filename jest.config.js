@@ -18,7 +18,13 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/tests', '<rootDir>/src'],
     testMatch: ['<rootDir>/tests/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupNativeMocks.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@react-three/fiber$': '@react-three/fiber/native' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@react-three/fiber$': '@react-three/fiber/native',
+      // Metro resolves this entry to its source, where Babel marks the gesture callbacks as worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };
 }

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { WaveFile } from 'wavefile';
 
 import { type Tone, TONE_DURATIONS_MS } from '../../src/questions/sound/signalTimeline';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { spaceSignalSymbols } from './signalSpacing';
 import { useColors } from './theme';
 import { type ColorRole, typography } from './tokens';
 
@@ -24,6 +25,7 @@ export function Text({
   isTabular,
   isCentered,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -39,6 +41,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {spaceSignalSymbols(children)}
+    </NativeText>
   );
 }

@@ -1,3 +1,10 @@
+import { range, sum } from 'es-toolkit';
+
+/** Whole periods that last at least `minSeconds` in total. */
+export function repeatPhases(phaseSeconds: readonly number[], minSeconds: number): number[] {
+  return range(Math.ceil(minSeconds / sum(phaseSeconds))).flatMap(() => phaseSeconds);
+}
+
 /** Whether the light shines `seconds` into its period. `phaseSeconds` alternates light and dark, starting with light. */
 export function isLightOn(phaseSeconds: readonly number[], seconds: number): boolean {
   'worklet';

@@ -1,6 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import type { Question, SoundElement } from '@/content/schema';
+import { ANSWER_COUNT, type Question, type SoundElement } from '@/content/schema';
+
+const DURATION_ANSWER_PATTERN = /Sekunden?\.?$/;
 
 const ELEMENT_NAMES: Record<SoundElement, string> = {
   short: 'kurz',
@@ -27,6 +29,9 @@ export function findQuestionSignals({
   text,
   answers,
 }: Pick<Question, 'soundSignal' | 'text' | 'answers'>): SoundElement[][] {
+  // Playback would answer a question that asks how long a tone lasts.
+  if (answers.filter((answer) => DURATION_ANSWER_PATTERN.test(answer)).length === ANSWER_COUNT) return [];
+
   const figureSignals = soundSignal ? [soundSignal] : [];
   // Sorted, because the catalogue lists the correct answer first.
   const answerSignals = sortBy(answers.flatMap(parseSignals), [(elements) => elements.length, describeSignal]);

@@ -46,6 +46,7 @@ export function SearchField({ query, onChange }: { query: string; onChange: (que
 
 const useStyles = defineStyles((colors) => ({
   field: {
+    flex: 1,
     paddingLeft: spacing.md,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,

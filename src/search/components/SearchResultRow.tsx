@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
 
 import { useContent } from '@/content/hooks/useContent';
 import type { Question, WikiArticle } from '@/content/schema';
@@ -20,9 +19,9 @@ function HighlightedText({ segments, ...textProps }: HighlightedTextProps): Reac
     <Text {...textProps}>
       {segments.map(({ text, isMatch }, index) =>
         isMatch ? (
-          <NativeText key={index} testID="search-match" style={styles.match}>
+          <Text {...textProps} key={index} testID="search-match" style={styles.match}>
             {text}
-          </NativeText>
+          </Text>
         ) : (
           text
         ),

@@ -1,10 +1,15 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isResourceAllowed } from '@/premium/access';
 import { LockedState } from '@/premium/components/LockedState';
 import { useAccess } from '@/premium/hooks/useAccess';
+import { IconButton } from '@/ui/IconButton';
+import { closeScreen } from '@/ui/navigation';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { spacing } from '@/ui/tokens';
 
 import { SearchField } from './SearchField';
 import { SearchPrompt } from './SearchPrompt';
@@ -27,9 +32,10 @@ export function SearchScreen(): ReactNode {
     <Screen
       isScrollable={false}
       header={
-        <ScreenHeader>
+        <Row style={styles.header}>
+          <IconButton icon="chevron-back" label="Zurück" onPress={closeScreen} />
           <SearchField query={query} onChange={setQuery} />
-        </ScreenHeader>
+        </Row>
       }
     >
       {deferredQuery === '' ? (
@@ -45,3 +51,5 @@ export function SearchScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

@@ -1,13 +1,15 @@
 import { once } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Markdown, { hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import Markdown, { type ASTNode, hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
 import { useContent } from '@/content/hooks/useContent';
 import { Figure } from '@/ui/Figure';
 import { SectionTitle } from '@/ui/ListGroup';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+
+import { insertNoBreakSpaces } from '../typography';
 
 // The typographer would turn the "(c)" of a rule reference into a copyright sign.
 const getMarkdownParser = once(() => MarkdownIt({ typographer: false }));
@@ -20,22 +22,24 @@ function Diagram({ imageRef, description }: { imageRef: string; description: str
   );
 }
 
+function getPlainText(node: ASTNode): string {
+  return node.type === 'text' ? node.content : node.children.map(getPlainText).join('');
+}
+
 const RENDER_RULES: RenderRules = {
   body: (node, children) => (
     <View key={node.key} style={styles.body}>
       {children}
     </View>
   ),
-  heading2: (node) => (
-    <SectionTitle key={node.key}>{node.children[0].children.map((child) => child.content).join('')}</SectionTitle>
-  ),
+  heading2: (node) => <SectionTitle key={node.key}>{getPlainText(node)}</SectionTitle>,
   paragraph: (node, children) => <View key={node.key}>{children}</View>,
   textgroup: (node, children) => (
     <Text key={node.key} style={styles.text}>
       {children}
     </Text>
   ),
-  text: (node) => node.content,
+  text: (node) => insertNoBreakSpaces(node.content),
   softbreak: () => ' ',
   strong: (node, children) => (
     <Text key={node.key} variant="bodyStrong" style={styles.text}>

@@ -20,9 +20,11 @@ import { Text } from '@/ui/Text';
 import { COLORS_BY_SCHEME, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
-import { isLightOn } from '../lightPhases';
+import { isLightOn, repeatPhases } from '../lightPhases';
 
 const LAMP_SIZE = 56;
+/** A single period of a quick light would look like an isophase light. */
+const MIN_DIAGRAM_SECONDS = 8;
 const NIGHT_COLORS = COLORS_BY_SCHEME.dark;
 const LAMP_COLORS: Record<LightCharacteristic['colour'], string> = {
   white: '#FFF8E0',
@@ -47,28 +49,29 @@ function LampGlow({ color }: { color: string }): ReactNode {
   );
 }
 
-/** A lamp and the timing diagram of its period. A tap runs both in real time. */
+/** A lamp and its timing diagram. A tap runs both in real time. */
 export function LightCharacteristicRow({ characteristic }: { characteristic: LightCharacteristic }): ReactNode {
-  const { label, colour, phaseSeconds } = characteristic;
-  const periodSeconds = sum(phaseSeconds);
+  const { label, colour } = characteristic;
+  const phaseSeconds = repeatPhases(characteristic.phaseSeconds, MIN_DIAGRAM_SECONDS);
+  const diagramSeconds = sum(phaseSeconds);
   const { isPlaying, togglePlayback } = usePlayback();
-  const periodFraction = useSharedValue(0);
+  const elapsedFraction = useSharedValue(0);
 
   useEffect(() => {
     if (!isPlaying) return;
     // The rhythm is the content and starts only on a tap, so it runs with reduced motion too.
-    const timing = { duration: periodSeconds * 1000, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
-    periodFraction.set(withRepeat(withTiming(1, timing), -1, false, undefined, ReduceMotion.Never));
+    const timing = { duration: diagramSeconds * 1000, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+    elapsedFraction.set(withRepeat(withTiming(1, timing), -1, false, undefined, ReduceMotion.Never));
     return () => {
-      cancelAnimation(periodFraction);
-      periodFraction.set(0);
+      cancelAnimation(elapsedFraction);
+      elapsedFraction.set(0);
     };
-  }, [isPlaying, periodSeconds, periodFraction]);
+  }, [isPlaying, diagramSeconds, elapsedFraction]);
 
   const glowStyle = useAnimatedStyle(() => ({
-    opacity: isPlaying && isLightOn(phaseSeconds, periodFraction.get() * periodSeconds) ? 1 : 0,
+    opacity: isPlaying && isLightOn(phaseSeconds, elapsedFraction.get() * diagramSeconds) ? 1 : 0,
   }));
-  const cursorStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${periodFraction.get() * 100}%` }] }));
+  const cursorStyle = useAnimatedStyle(() => ({ transform: [{ translateX: `${elapsedFraction.get() * 100}%` }] }));
 
   return (
     <Touchable label={`${label} ${isPlaying ? 'stoppen' : 'ansehen'}`} onPress={togglePlayback} style={styles.row}>
@@ -97,9 +100,6 @@ export function LightCharacteristicRow({ characteristic }: { characteristic: Lig
           ))}
           {isPlaying && <Animated.View style={[styles.cursor, cursorStyle]} />}
         </View>
-        <Text variant="secondary" color="onBrandSecondary" isTabular maxFontSizeMultiplier={1.3} style={styles.period}>
-          {`${periodSeconds.toLocaleString('de-DE')}\u00A0s`}
-        </Text>
       </Row>
     </Touchable>
   );
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   header: { columnGap: spacing.md },
   label: { flex: 1 },
   panel: {
-    paddingRight: spacing.md,
+    paddingRight: spacing.lg,
     borderRadius: radius.badge,
     backgroundColor: NIGHT_COLORS.background,
     overflow: 'hidden',
@@ -126,5 +126,4 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderColor: NIGHT_COLORS.primary,
   },
-  period: { minWidth: 32, textAlign: 'right' },
 });
