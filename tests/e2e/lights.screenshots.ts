@@ -2,6 +2,9 @@ import { disableWebGl, openSimulator } from './lightsSupport';
 import { captureScreen } from './support/captureScreen';
 import { openApp, tapControl, test } from './support/fixtures';
 
+// Without a GPU, each screenshot of the 3D scene takes seconds.
+test.describe.configure({ timeout: 480_000 });
+
 test('scenario list', async ({ page }) => {
   await openApp(page, '/lights');
   await captureScreen(page, 'lights-list');

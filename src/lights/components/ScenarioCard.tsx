@@ -1,8 +1,8 @@
-import { maxBy } from 'es-toolkit';
+import { countBy, sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { LightScenario } from '@/content/scenarioSchema';
+import type { LightConfig, LightScenario } from '@/content/scenarioSchema';
 import { openSimulator } from '@/questions/questionLinks';
 import { formatCount } from '@/ui/format';
 import { Icon } from '@/ui/Icon';
@@ -16,11 +16,17 @@ import { FlatScene } from './FlatScene';
 const PICTURE_HEIGHT = 132;
 const BEARING_DEG = 58;
 
+/** The configuration with the most lights on the scenario's most common hull. */
+function getCoverConfig(configs: LightConfig[]): LightConfig {
+  const countsByHull = countBy(configs, (config) => config.hull);
+  return sortBy(configs, [(config) => -countsByHull[config.hull], (config) => -config.lights.length])[0];
+}
+
 export function ScenarioCard({ scenario: { id, title, configurations } }: { scenario: LightScenario }): ReactNode {
   const styles = useStyles();
   const width = useWindowDimensions().width - 2 * spacing.lg;
   const subtitle = formatCount(configurations.length, 'Fahrzeug', 'Fahrzeuge');
-  const coverConfig = maxBy(configurations, (config) => config.lights.length) ?? configurations[0];
+  const coverConfig = getCoverConfig(configurations);
   return (
     <Touchable label={`${title}, ${subtitle}`} onPress={() => openSimulator(id)} style={styles.card}>
       <View aria-hidden>

@@ -34,7 +34,7 @@ export function createSurface(rows: Position[][], colour: string): Triangle[] {
 }
 
 /** A closed solid through convex rings of equal length. */
-export function createSolid(rings: Position[][], colour: string): Triangle[] {
+function createSolid(rings: Position[][], colour: string): Triangle[] {
   const closedRings = rings.map((ring) => [...ring, ring[0]]);
   return [
     ...createSurface(closedRings, colour),

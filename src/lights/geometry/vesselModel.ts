@@ -2,8 +2,9 @@ import type { HullKind } from '@/content/scenarioSchema';
 
 import { COASTER_SCALE, CUTTER_SCALE, HULL_DIMENSIONS } from '../hullDimensions';
 import { createMotorBoat, createPatrolBoat, createSailingYacht } from './boats';
+import { createDredger } from './dredger';
 import { scaleTriangles, type Triangle } from './primitives';
-import { createCargoShip, createDredger, createTrawler } from './ships';
+import { createCargoShip, createTrawler } from './ships';
 import { createTow } from './tow';
 
 const MODEL_FACTORIES: Record<HullKind, () => Triangle[]> = {
