@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getAngleDifference } from '@/chartwork/navigation/angles';
 import { convertFromCompass, convertFromTrue, getVariationMinutes } from '@/chartwork/navigation/compass';

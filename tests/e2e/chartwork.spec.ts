@@ -101,3 +101,10 @@ test('a cross fix can be constructed from two lines', async ({ page }) => {
   await tapControl(page, 'Prüfen');
   await expect(page.getByText('Richtig', { exact: true })).toBeVisible();
 });
+
+test('choosing a tool on a small phone collapses the sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await drawLeg(page);
+  await expect(page.getByText(LEG_READOUT)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Ausklappen' })).toBeVisible();
+});

@@ -72,7 +72,7 @@ export async function answerCorrectly(page, part) {
   for (const field of part.fields) {
     if (field.kind === 'number') await page.getByLabel(field.label, { exact: true }).fill(formatExpected(field));
     if (field.kind === 'choice')
-      await page.getByRole('group', { name: field.label }).getByText(field.expected, { exact: true }).click();
+      await tapControl(page, `${'ABCD'[field.options.indexOf(field.expected)]}: ${field.expected}`);
     if (field.kind === 'marker') await drawOnChart(page, part, 'Ort', [field.expected]);
     if (field.kind === 'line') await drawOnChart(page, part, 'Linie', part.focus);
   }

@@ -78,7 +78,7 @@ function parseCoordinate(input: string, format: CoordinateFormat): ParseResult {
   const separator = `(?: ?${DEGREE_UNIT} ?| ?- ?| )`;
   const match = matchInput(input, String.raw`([nsewo])? ?(\d{1,3})${separator}${DECIMAL} ?'? ?([nsewo])?`);
   if (!match || (match[1] && match[4])) {
-    return { hint: `Gib Grad und Minuten mit Leerzeichen ein, zum Beispiel ${format.example}.` };
+    return { hint: `Tippe Grad und Minuten so: ${format.example}` };
   }
   const hemisphere = match[1] ?? match[4] ?? '';
   const isNegative = hemisphere === format.negativeLetter;
@@ -97,7 +97,7 @@ export function parseLatitude(input: string): ParseResult {
     maxDegrees: 90,
     positiveLetters: 'n',
     negativeLetter: 's',
-    example: '53 47,2',
+    example: '53\u00A047,2',
     hemisphereHint: 'Die Breite ist N oder S. Hast du Breite und Länge vertauscht?',
   });
 }
@@ -108,7 +108,7 @@ export function parseLongitude(input: string): ParseResult {
     maxDegrees: 180,
     positiveLetters: 'eo',
     negativeLetter: 'w',
-    example: '7 29,1',
+    example: '7\u00A029,1',
     hemisphereHint: 'Die Länge ist E oder W. Hast du Breite und Länge vertauscht?',
   });
 }

@@ -16,7 +16,7 @@ export const annotationSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('line'), start: positionSchema, end: positionSchema }),
 ]);
 export type Annotation = z.infer<typeof annotationSchema>;
-export type LineAnnotation = Extract<Annotation, { kind: 'line' }>;
+type LineAnnotation = Extract<Annotation, { kind: 'line' }>;
 
 export const CHARTED_POSITIONS: Position[] = [...BUOYS, ...LIGHTHOUSES, ...BUILDINGS, ...FEATURES].map(
   ({ position }) => position,

@@ -4,7 +4,7 @@ import { formatLight, type Light } from './lights';
 import { createPosition } from './projection';
 
 /** Limits are true bearings from seaward, as in a list of lights. */
-export type LightSector = {
+type LightSector = {
   colour: 'W' | 'R' | 'G';
   startDeg: number;
   endDeg: number;

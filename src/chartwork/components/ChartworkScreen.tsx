@@ -17,7 +17,7 @@ const ARTICLE_ID_PREFIX = 'chartwork-';
 export function ChartworkScreen(): ReactNode {
   const { wikiArticles } = useContent();
   return (
-    <Screen header={<ScreenHeader title="Navigationsaufgabe" />}>
+    <Screen header={<ScreenHeader title={'Navigations\u00ADaufgabe'} />}>
       <TaskCard />
       <SectionTitle>Kurz rechnen</SectionTitle>
       <ListGroup>

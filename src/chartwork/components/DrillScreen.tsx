@@ -103,6 +103,7 @@ export function DrillScreen({ kind }: { kind: DrillKind }): ReactNode {
           <AnswerForm
             question={question}
             inputs={inputs}
+            autoFocus
             onInputsChange={(newInputs) => setDrill({ ...drill, inputs: newInputs })}
             onGraded={(newResults) => setDrill({ ...drill, results: [...results, newResults] })}
           />

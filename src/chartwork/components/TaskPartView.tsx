@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ButtonAction } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
 import { recordPartResults, setAnnotations, setInputs } from '../hooks/useChartwork';
-import { useChartTools } from '../hooks/useChartTools';
+import { type Placement, useChartTools } from '../hooks/useChartTools';
 import { type Attempt, getRevealedDrawings, getSolutionPositions, PART_COUNT } from '../tasks/attempt';
 import { createTask } from '../tasks/createTask';
 import { ChartView } from './chart/ChartView';
@@ -12,6 +13,9 @@ import { PartSheet } from './PartSheet';
 import { ProgressHeader } from './ProgressHeader';
 import { AnswerForm } from './question/AnswerForm';
 import { WorkedSolution } from './question/WorkedSolution';
+
+/** In a shorter window the chart above the expanded sheet is too small to draw on. */
+const MIN_DRAWING_WINDOW_HEIGHT = 700;
 
 type TaskPartViewProps = { attempt: Attempt; partIndex: number; nextAction: ButtonAction };
 
@@ -23,6 +27,12 @@ export function TaskPartView({ attempt, partIndex, nextAction }: TaskPartViewPro
   const drawings = getRevealedDrawings(task, partIndex, results !== undefined);
   const tools = useChartTools(attempt.annotations, getSolutionPositions(drawings), setAnnotations);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const { height } = useWindowDimensions();
+
+  function toggleTool(tool: Placement['tool']): void {
+    if (height < MIN_DRAWING_WINDOW_HEIGHT) setIsCollapsed(true);
+    tools.toggleTool(tool);
+  }
 
   return (
     <Screen
@@ -33,7 +43,7 @@ export function TaskPartView({ attempt, partIndex, nextAction }: TaskPartViewPro
         focus={{ id: `${partIndex}-${results ? 'graded' : 'open'}`, positions: part.focus }}
         highlights={part.highlights}
         drawings={drawings}
-        tools={tools}
+        tools={{ ...tools, toggleTool }}
         isOverlayFaded={part.fields.some(({ kind }) => kind === 'choice')}
       />
       <PartSheet

@@ -38,7 +38,7 @@ export function createDescribeBuoyPart(buoy: Buoy, random: Random): TaskPart {
   const topmarks = [NO_TOPMARK, ...buoyTypes.map((type) => type.topmark)];
   return {
     title: 'Tonne beschreiben',
-    prompt: `Woran erkennst du die ${getBuoyName(buoy)} bei Tag und bei Nacht?`,
+    prompt: `Woran erkennst du die ${getBuoyName(buoy)} bei Tag und bei Nacht? Wähle Farbe, Kennung und Toppzeichen.`,
     fields: [
       createChoiceField(
         'Farbe',
@@ -85,7 +85,7 @@ export function createLighthousePart(random: Random): TaskPart {
   const range = rangesNm.join(' bis ');
   return {
     title: 'Leuchtfeuer',
-    prompt: `Was verrät dir die Karte über den Leuchtturm „${lighthouse.name}“?`,
+    prompt: `Was verrät dir die Karte über den Leuchtturm „${lighthouse.name}“? Wähle Kennung, Höhe und Tragweite.`,
     fields: [
       createLightField(light, random),
       createChoiceField(

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { G } from 'react-native-svg';
 
@@ -76,13 +76,19 @@ function ChartViewport({ viewport, focus, ...overlayProps }: ChartViewProps & { 
   const selection = tools.selectedAnnotation;
   const cursor = selection?.kind === 'marker' ? selection.position : undefined;
 
+  function handleTap(position: Position, tapScale: number): void {
+    // The number pad on iOS has no key that closes it.
+    Keyboard.dismiss();
+    tools.tapChart(position, tapScale);
+  }
+
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(10)
     .onEnd((event, isSuccessful) => {
       const camera = liveCamera.get();
       const point = getChartPoint(camera, { x: event.x - width / 2, y: event.y - height / 2 });
-      if (isSuccessful) tools.tapChart(unprojectPoint(point), camera.scale);
+      if (isSuccessful) handleTap(unprojectPoint(point), camera.scale);
     });
 
   return (

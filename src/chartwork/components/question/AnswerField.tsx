@@ -18,20 +18,29 @@ const KEYPADS: Record<Quantity, { keyboardType: KeyboardTypeOptions; placeholder
   speed: { keyboardType: 'decimal-pad' },
   duration: { keyboardType: 'decimal-pad' },
   clockTime: { keyboardType: 'numbers-and-punctuation', placeholder: 'hh:mm' },
-  latitude: { keyboardType: 'numbers-and-punctuation', placeholder: 'Grad Minuten' },
-  longitude: { keyboardType: 'numbers-and-punctuation', placeholder: 'Grad Minuten' },
+  latitude: { keyboardType: 'numbers-and-punctuation', placeholder: 'Grad Min.' },
+  longitude: { keyboardType: 'numbers-and-punctuation', placeholder: 'Grad Min.' },
 };
 
 type AnswerFieldProps = {
   field: Field;
   input: string;
   hint: string | undefined;
+  autoFocus: boolean;
   onChange: (input: string) => void;
   onFocus: () => void;
   onSubmit: () => void;
 };
 
-export function AnswerField({ field, input, hint, onChange, onFocus, onSubmit }: AnswerFieldProps): ReactNode {
+export function AnswerField({
+  field,
+  input,
+  hint,
+  autoFocus,
+  onChange,
+  onFocus,
+  onSubmit,
+}: AnswerFieldProps): ReactNode {
   if (field.kind === 'number') {
     return (
       <TextField
@@ -40,6 +49,7 @@ export function AnswerField({ field, input, hint, onChange, onFocus, onSubmit }:
         value={input}
         errorMessage={hint}
         maxLength={MAX_INPUT_LENGTH}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoComplete="off"
         onChangeText={onChange}

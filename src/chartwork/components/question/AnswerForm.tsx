@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { announceOutcome } from '@/ui/outcome';
 import { Text } from '@/ui/Text';
@@ -18,10 +18,15 @@ import type { Question } from '../../tasks/types';
 import { AnswerField } from './AnswerField';
 import { PanelFooter, panelStyles } from './PanelFooter';
 
+/** Two number fields share a row if each gets this width, scaled with the text size. */
+const MIN_FIELD_WIDTH = 130;
+
 type AnswerFormProps = {
   question: Question;
   inputs: string[];
   selectedAnnotation?: Annotation;
+  /** Opens the keyboard for the first field. */
+  autoFocus?: boolean;
   onInputsChange: (inputs: string[]) => void;
   onGraded: (results: FieldResult[]) => void;
 };
@@ -31,10 +36,12 @@ export function AnswerForm({
   question,
   inputs,
   selectedAnnotation,
+  autoFocus = false,
   onInputsChange,
   onGraded,
 }: AnswerFormProps): ReactNode {
   const { fields, prompt } = question;
+  const { fontScale } = useWindowDimensions();
   const [hints, setHints] = useState<(string | undefined)[]>([]);
   const scrollRef = useRef<ScrollView>(null);
   const fieldsOffset = useRef(0);
@@ -100,13 +107,16 @@ export function AnswerForm({
           {fields.map((field, index) => (
             <View
               key={field.label}
-              style={field.kind === 'number' ? styles.numberField : styles.wideField}
+              style={
+                field.kind === 'number' ? { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale } : styles.wideField
+              }
               onLayout={({ nativeEvent }) => (fieldOffsets.current[index] = nativeEvent.layout.y)}
             >
               <AnswerField
                 field={field}
                 input={inputs[index] ?? ''}
                 hint={getVisibleHint(index)}
+                autoFocus={autoFocus && index === 0}
                 onChange={(input) => changeInput(index, input)}
                 onFocus={() => (activeFieldIndex.current = index)}
                 onSubmit={submitAnswer}
@@ -125,6 +135,6 @@ export function AnswerForm({
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  numberField: { flexGrow: 1, flexBasis: 130 },
+
   wideField: { width: '100%' },
 });
