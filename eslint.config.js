@@ -48,6 +48,15 @@ module.exports = defineConfig([
     ignores: ['tests/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>. Metro bundles the whole index.' },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   // Mock factories are hoisted above the imports.
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

@@ -1,4 +1,5 @@
-import { addMonths, isAfter } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { isAfter } from 'date-fns/isAfter';
 import { delay } from 'es-toolkit';
 import { subscribeKey } from 'valtio/utils';
 import { type Billing, BillingError, type BillingErrorCode, type StoreEntitlement } from '@/services/billing';

@@ -1,7 +1,8 @@
-import { hoursToMilliseconds, lightFormat, minutesToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { lightFormat } from 'date-fns/lightFormat';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
-
 import type { Services } from '@/services/services';
 
 import { developmentSettings } from '../developmentSettings';

@@ -1,4 +1,7 @@
-import { addSeconds, differenceInSeconds, max, min } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 

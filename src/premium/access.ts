@@ -1,4 +1,5 @@
-import { addDays, isBefore } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isBefore } from 'date-fns/isBefore';
 
 export const FREE_QUESTIONS_PER_DAY = 10;
 export const FREE_SHEET_NUMBER = 1;

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { rangeRight } from 'es-toolkit';
 
 import { type DailyLogs, getDailyLog } from '@/progress/dailyLog';

@@ -1,4 +1,9 @@
-import { addDays, format, isSameMonth, parseISO, startOfISOWeek, startOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { de } from 'date-fns/locale/de';
 import { daysInWeek } from 'date-fns/constants';
 import { chunk, range } from 'es-toolkit';

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit';
 
 import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/preferences/hooks/usePreferences';

@@ -1,4 +1,9 @@
-import { addDays, addSeconds, getDayOfYear, isAfter, set, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
+import { getDayOfYear } from 'date-fns/getDayOfYear';
+import { isAfter } from 'date-fns/isAfter';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 import { range } from 'es-toolkit';
 
 import type { ScheduledReminder } from '@/services/reminders';

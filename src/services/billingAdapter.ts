@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 import type { StoreBillingModule, StoreSubscription } from '../../modules/store-billing';
 import { type Billing, BillingError, type BillingErrorCode, type StoreEntitlement } from './billing';

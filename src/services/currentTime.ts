@@ -1,4 +1,4 @@
-import { isSameMinute } from 'date-fns';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { proxy, useSnapshot } from 'valtio';
 
 import type { Services } from './services';

@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Line, Rect } from 'react-native-svg';

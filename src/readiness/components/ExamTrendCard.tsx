@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

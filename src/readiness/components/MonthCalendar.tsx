@@ -1,4 +1,7 @@
-import { addMonths, differenceInCalendarMonths, max, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
