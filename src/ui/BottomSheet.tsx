@@ -27,7 +27,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.sheet}>
           <Row style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.title}>
+            <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={`${title} schließen`} background="track" onPress={onClose} />

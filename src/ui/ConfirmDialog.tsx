@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { Text } from './Text';
+import { HyphenatedText } from './HyphenatedText';
 
 type ConfirmDialogProps = {
   title: string;
@@ -26,7 +26,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   return (
     <BottomSheet title={title} onClose={onCancel}>
-      <Text color="textSecondary">{message}</Text>
+      <HyphenatedText color="textSecondary">{message}</HyphenatedText>
       <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
       <Button label={cancelLabel} variant="plain" onPress={onCancel} />
     </BottomSheet>

@@ -2,23 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
+import { useIsCompactLayout } from './compactLayout';
+import { HyphenatedText } from './HyphenatedText';
 import { IconBadge, type IconName } from './Icon';
-import { Text } from './Text';
 import { spacing, type Tone } from './tokens';
 
 type EmptyStateProps = { icon: IconName; tone?: Tone; title: string; message: string; action?: ButtonAction };
 
 /** An empty, locked or failed state: an icon, one sentence and one action. */
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.container}>
-      <IconBadge name={icon} tone={tone} size={80} isRound />
-      <Text variant="heading" role="heading" isCentered style={styles.spaced}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconBadge name={icon} tone={tone} size={isCompact ? 56 : 80} isRound />
+      <HyphenatedText variant="heading" role="heading" isCentered maxFontSizeMultiplier={1.8} style={styles.spaced}>
         {title}
-      </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
+      </HyphenatedText>
+      <HyphenatedText color="textSecondary" isCentered style={styles.message}>
         {message}
-      </Text>
+      </HyphenatedText>
       {action && <Button {...action} style={[styles.spaced, styles.action]} />}
     </View>
   );
@@ -33,6 +35,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     gap: spacing.sm,
   },
+  compactContainer: { paddingVertical: spacing.sm, paddingHorizontal: spacing.sm },
   spaced: { marginTop: spacing.md, maxWidth: '100%' },
   message: { maxWidth: '100%' },
   action: { paddingHorizontal: spacing.xl },

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
+import { useIsCompactLayout } from './compactLayout';
+import { HyphenatedText } from './HyphenatedText';
 import { Icon, IconBadge, type IconName } from './Icon';
-import { Text } from './Text';
 import { useColors } from './theme';
 import { spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
@@ -10,6 +11,7 @@ import { Touchable } from './Touchable';
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Hidden in the compact layout, unless `tone` makes it a status. */
   icon?: IconName;
   tone?: Tone;
   /** Takes the place of the icon. */
@@ -21,20 +23,27 @@ type ListRowProps = {
   onPress?: () => void;
 };
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, label, onPress }: ListRowProps): ReactNode {
-  const body = (
-    <>
-      {icon ? <IconBadge name={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+function RowBody({ title, subtitle, icon, tone, leading }: ListRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const isIconVisible = !isCompact || tone === 'correct' || tone === 'incorrect';
+  return (
+    <View style={[styles.body, isCompact && styles.compactBody]}>
+      {icon ? isIconVisible && <IconBadge name={icon} tone={tone} /> : leading}
+      <View style={isCompact ? styles.compactTexts : styles.texts}>
+        <HyphenatedText variant="bodyStrong">{title}</HyphenatedText>
         {subtitle !== undefined && (
-          <Text variant="secondary" color="textSecondary">
+          <HyphenatedText variant="secondary" color="textSecondary">
             {subtitle}
-          </Text>
+          </HyphenatedText>
         )}
       </View>
-    </>
+    </View>
   );
+}
+
+export function ListRow({ trailing, label, onPress, ...bodyProps }: ListRowProps): ReactNode {
+  const { title, subtitle } = bodyProps;
+  const body = <RowBody {...bodyProps} />;
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -56,22 +65,31 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> & {
   onChange: (value: boolean) => void;
 };
 
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+/** A tap anywhere on the row toggles it. Screen readers use the switch itself. */
+export function SwitchRow({ value, onChange, ...bodyProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  // React Native applies thumbColor to both states, react-native-web only to the off state.
+  const thumbColors = { thumbColor: colors.onBrand, activeThumbColor: colors.onBrand };
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ false: colors.level0, true: colors.level3 }}
-          thumbColor={colors.onBrand}
-          hitSlop={spacing.md}
-        />
-      }
-    />
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        importantForAccessibility="no"
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && { backgroundColor: colors.track }]}
+      />
+      <View style={styles.switchBody}>
+        <RowBody {...bodyProps} />
+      </View>
+      <Switch
+        {...thumbColors}
+        aria-label={bodyProps.title}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ false: colors.level0, true: colors.level3 }}
+      />
+    </View>
   );
 }
 
@@ -84,5 +102,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  // Texts that do not fit beside the icon or `leading` wrap below it.
+  compactBody: { flexWrap: 'wrap', rowGap: spacing.sm },
   texts: { flex: 1 },
+  compactTexts: { maxWidth: '100%' },
+  switchBody: { flex: 1, flexDirection: 'row', pointerEvents: 'none' },
 });

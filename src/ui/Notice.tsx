@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from './compactLayout';
+import { HyphenatedText } from './HyphenatedText';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { useColors } from './theme';
 import { radius, spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
@@ -15,18 +16,35 @@ type NoticeProps = {
   /** Makes the whole notice a button with a chevron. */
   onPress?: () => void;
   trailing?: ReactNode;
+  /** Limits large text where the notice does not scroll. */
+  maxFontSizeMultiplier?: number;
 };
 
-/** A tinted banner for a hint, a warning or a promotion. */
-export function Notice({ icon, tone = 'primary', title, message, onPress, trailing }: NoticeProps): ReactNode {
+/** A tinted banner for a hint, a warning or a promotion. The compact layout hides the icon. */
+export function Notice({
+  icon,
+  tone = 'primary',
+  title,
+  message,
+  onPress,
+  trailing,
+  maxFontSizeMultiplier = 2,
+}: NoticeProps): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompactLayout();
   const style = [styles.notice, { backgroundColor: colors[`${tone}Container`] }];
   const body = (
     <>
-      <Icon name={icon} size={24} color={tone} />
+      {!isCompact && <Icon name={icon} size={24} color={tone} />}
       <View style={styles.texts}>
-        {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
-        <Text variant="secondary">{message}</Text>
+        {title !== undefined && (
+          <HyphenatedText maxFontSizeMultiplier={maxFontSizeMultiplier} variant="bodyStrong">
+            {title}
+          </HyphenatedText>
+        )}
+        <HyphenatedText maxFontSizeMultiplier={maxFontSizeMultiplier} variant="secondary">
+          {message}
+        </HyphenatedText>
       </View>
     </>
   );

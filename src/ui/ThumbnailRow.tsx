@@ -1,29 +1,29 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout, useIsNarrowLayout } from './compactLayout';
 import { Icon } from './Icon';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { VectorImage } from './VectorImage';
 
 const THUMBNAIL_WIDTH = 92;
-/** Above this font scale the texts need the full width, and the thumbnail moves below them. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+const NARROW_THUMBNAIL_WIDTH = 72;
 
 type ThumbnailRowProps = Omit<ComponentProps<typeof Touchable>, 'style'> & { svg?: string };
 
-/** A list row whose texts are followed by a thumbnail, or by a chevron if there is no image. */
+/** A list row with a thumbnail (below the texts in the compact layout), or with a chevron if there is no image. */
 export function ThumbnailRow({ svg, children, ...touchableProps }: ThumbnailRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const isStacked = svg !== undefined && fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isStacked = useIsCompactLayout() && svg !== undefined;
+  const width = useIsNarrowLayout() && !isStacked ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH;
   return (
     <Touchable {...touchableProps} style={[styles.container, !isStacked && styles.row]}>
       <View style={[styles.texts, !isStacked && styles.rowTexts]}>{children}</View>
       {svg === undefined ? (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       ) : (
-        <View testID="thumbnail" style={styles.thumbnail}>
-          <VectorImage svg={svg} style={styles.image} />
+        <View testID="thumbnail" style={[styles.thumbnail, { width }]}>
+          <VectorImage svg={svg} style={[styles.image, { width }]} />
         </View>
       )}
     </Touchable>
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
   texts: { gap: 2 },
   rowTexts: { flex: 1 },
   // Tall diagrams show their top. Cropping the sides of a wide figure would change a signal's meaning.
-  thumbnail: { width: THUMBNAIL_WIDTH, maxHeight: 60, borderRadius: 8, overflow: 'hidden' },
-  image: { width: THUMBNAIL_WIDTH, flexShrink: 0 },
+  thumbnail: { maxHeight: 60, borderRadius: 8, overflow: 'hidden' },
+  image: { flexShrink: 0 },
 });

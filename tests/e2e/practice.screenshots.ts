@@ -1,3 +1,5 @@
+import { test as baseTest } from '@playwright/test';
+
 import { captureScreen } from './support/captureScreen';
 import { openApp, runPanelActions, tapControl, test } from './support/fixtures';
 import { tapAnswer } from './support/questions';
@@ -57,6 +59,33 @@ for (const [name, recordText] of [
     await captureScreen(page, name);
   });
 }
+
+test('failed read', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key === 'seeklar.progress') throw new Error(`Simulated read failure for key ${key}`);
+      return getItem.call(this, key);
+    };
+  });
+  await openApp(page);
+  await captureScreen(page, 'storage-read-failed');
+});
+
+// React logs the error that the boundary catches, so this test runs without the console check.
+baseTest('render error', async ({ page }) => {
+  await page.addInitScript(() => {
+    // eslint-disable-next-line no-extend-native -- The feedback form calls this method while it renders.
+    Number.prototype.toLocaleString = () => {
+      throw new Error('Simulated render failure in toLocaleString');
+    };
+  });
+  await openApp(page, '/feedback');
+  // A development server covers the screen with its error overlay.
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+  await page.getByRole('heading', { name: 'Da ist etwas schiefgegangen' }).waitFor();
+  await captureScreen(page, 'render-error');
+});
 
 test('unknown link', async ({ page }) => {
   await openApp(page, '/unknown');

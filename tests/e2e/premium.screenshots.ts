@@ -1,3 +1,5 @@
+import { FREE_QUESTIONS_PER_DAY } from '@/premium/access';
+
 import { captureScreen } from './support/captureScreen';
 import { expect, openApp, runPanelActions, tapControl, test } from './support/fixtures';
 
@@ -37,4 +39,31 @@ test('paywall with a slow store', async ({ page }) => {
   await tapControl(page, 'Abonnieren');
   await expect(page.getByText('Kauf läuft')).toBeVisible();
   await captureScreen(page, 'paywall-purchasing');
+});
+
+async function closePaywall(page) {
+  await page.getByRole('button', { name: 'Abonnieren' }).waitFor();
+  await page.getByRole('button', { name: 'Schließen', exact: true }).last().click();
+  await page.getByRole('button', { name: 'Premium ansehen' }).waitFor();
+}
+
+for (const [name, url] of [
+  ['locked-sheet', '/exam/sheet/2'],
+  ['locked-search', '/search'],
+]) {
+  test(name, async ({ page }) => {
+    await openApp(page, url);
+    await closePaywall(page);
+    await captureScreen(page, name);
+  });
+}
+
+test('locked-practice', async ({ page }) => {
+  await openApp(page, '/practice');
+  for (let answerCount = 0; answerCount < FREE_QUESTIONS_PER_DAY; answerCount++) {
+    await tapControl(page, /^A: /);
+    await tapControl(page, 'Weiter');
+  }
+  await closePaywall(page);
+  await captureScreen(page, 'locked-practice');
 });

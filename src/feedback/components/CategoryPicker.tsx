@@ -43,7 +43,8 @@ const useStyles = defineStyles((colors) => ({
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    // The largest padding at which the three options share one row on 320 points.
+    paddingHorizontal: 6,
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.surface,

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TouchableCard } from '@/ui/Card';
+import { useIsNarrowLayout } from '@/ui/compactLayout';
 import { Icon, IconBadge } from '@/ui/Icon';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -11,9 +12,6 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
 import { type HomeDestination, useHomeDestinations } from '../hooks/useHomeDestinations';
-
-/** Below this width, divided by the font scale, "Schwachstellen" no longer fits half a row. */
-const MIN_GRID_WIDTH = 345;
 
 function LockIcon(): ReactNode {
   return <Icon name="lock-closed" size={18} color="textSecondary" />;
@@ -36,8 +34,8 @@ function Tile({ icon, title, subtitle, href, isLocked }: HomeDestination): React
 
 export function HomeTiles(): ReactNode {
   const destinations = useHomeDestinations();
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_GRID_WIDTH) {
+  const isNarrow = useIsNarrowLayout();
+  if (isNarrow) {
     return (
       <ListGroup>
         {destinations.map(({ href, isLocked, ...rowProps }) => (

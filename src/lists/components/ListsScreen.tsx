@@ -29,7 +29,7 @@ function UndoBar({ message, onUndo }: { message: string; onUndo: () => void }): 
       <Text variant="secondary" maxFontSizeMultiplier={1.3} style={styles.undoMessage}>
         {message}
       </Text>
-      <Button label="Rückgängig" variant="secondary" isCompact onPress={onUndo} />
+      <Button label="Rückgängig" variant="secondary" isCompact maxFontSizeMultiplier={1.3} onPress={onUndo} />
     </Row>
   );
 }

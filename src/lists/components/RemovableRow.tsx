@@ -5,6 +5,8 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { getQuestionNumber } from '@/content/content';
 import type { Question } from '@/content/schema';
 import { QuestionRow } from '@/questions/components/QuestionRow';
+import { Button } from '@/ui/Button';
+import { useIsNarrowLayout } from '@/ui/compactLayout';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -33,6 +35,8 @@ function SwipeBackground(): ReactNode {
 /** A swipe to the left, the screen reader action and, while `isEditing`, a button call `onRemove`. */
 export function RemovableRow({ question, level, isEditing, onRemove }: RemovableRowProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsNarrowLayout();
+  const removeLabel = `Frage ${getQuestionNumber(question)} entfernen`;
   return (
     <Swipeable
       testID={`swipeable-${question.id}`}
@@ -43,11 +47,11 @@ export function RemovableRow({ question, level, isEditing, onRemove }: Removable
       onSwipeableOpen={onRemove}
       childrenContainerStyle={styles.foreground}
     >
-      {isEditing && (
+      {isEditing && !isStacked && (
         <View style={styles.removeButton}>
           <IconButton
             icon="trash-outline"
-            label={`Frage ${getQuestionNumber(question)} entfernen`}
+            label={removeLabel}
             color="incorrect"
             background="incorrectContainer"
             onPress={onRemove}
@@ -63,6 +67,17 @@ export function RemovableRow({ question, level, isEditing, onRemove }: Removable
             if (nativeEvent.actionName === REMOVE_ACTION.name) onRemove();
           }}
         />
+        {isEditing && isStacked && (
+          <Button
+            label={removeLabel}
+            shortLabel="Entfernen"
+            icon="trash-outline"
+            variant="destructive"
+            isCompact
+            style={styles.stackedRemoveButton}
+            onPress={onRemove}
+          />
+        )}
       </View>
     </Swipeable>
   );
@@ -72,6 +87,7 @@ const useStyles = defineStyles((colors) => ({
   foreground: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
   question: { flex: 1 },
   removeButton: { paddingLeft: spacing.md },
+  stackedRemoveButton: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   background: {
     flex: 1,
     paddingHorizontal: spacing.lg,

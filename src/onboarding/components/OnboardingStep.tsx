@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconBadge, type IconName } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -7,6 +7,9 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+
+/** On a lower window the icon would push the step's control out of view. */
+const MIN_HEIGHT_FOR_ICON = 700;
 
 /** What `OnboardingScreen` passes to every step. */
 export type StepProps = { progressFraction: number; onBack: () => void; onNext: () => void };
@@ -28,6 +31,7 @@ export function OnboardingStep({
   footer,
   children,
 }: OnboardingStepProps): ReactNode {
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <Screen
       header={
@@ -37,8 +41,8 @@ export function OnboardingStep({
       }
       footer={footer}
     >
-      <View style={styles.introduction}>
-        <IconBadge name={icon} size={56} />
+      <View style={hasIcon ? styles.introduction : styles.shortIntroduction}>
+        {hasIcon && <IconBadge name={icon} size={56} />}
         <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
@@ -49,4 +53,7 @@ export function OnboardingStep({
   );
 }
 
-const styles = StyleSheet.create({ introduction: { gap: spacing.md, marginVertical: spacing.md } });
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.md, marginVertical: spacing.md },
+  shortIntroduction: { gap: spacing.xs },
+});

@@ -5,6 +5,7 @@ import Svg, { Circle, G } from 'react-native-svg';
 import { useContent } from '@/content/hooks/useContent';
 import { BrandBackground } from '@/ui/BrandBackground';
 import { Button } from '@/ui/Button';
+import { HyphenatedText } from '@/ui/HyphenatedText';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
@@ -46,9 +47,9 @@ export function WelcomeStep({ onNext }: StepProps): ReactNode {
         <Text variant="title" color="onBrand" role="heading">
           Seeklar
         </Text>
-        <Text color="onBrandSecondary" isCentered>
+        <HyphenatedText color="onBrandSecondary" isCentered>
           Sicher durch die Theorieprüfung zum Sportbootführerschein See
-        </Text>
+        </HyphenatedText>
       </View>
       <ListGroup>
         <ListRow icon="albums" title={`${questions.length} Fragen`} subtitle="Jede mit Erklärung und Merksatz" />
@@ -63,7 +64,8 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     marginTop: spacing.md,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
     gap: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

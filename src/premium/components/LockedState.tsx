@@ -36,6 +36,7 @@ export function LockedState({ kind }: { kind: Resource['kind'] }): ReactNode {
   return (
     <EmptyState
       icon="lock-closed"
+      tone="highlight"
       {...LOCKED_TEXTS[kind]}
       action={{ label: 'Premium ansehen', onPress: () => openPaywall(kind) }}
     />

@@ -23,7 +23,7 @@ const TEXTS_BY_REASON = new Map<string | undefined, HeroTexts>(
     },
     sheet: {
       title: 'Jeden Bogen üben',
-      message: `Bogen ${FREE_SHEET_NUMBER} ist gratis. Die anderen gehören zu Premium.`,
+      message: `Bogen ${FREE_SHEET_NUMBER} ist gratis. Mit Premium schreibst du auch alle anderen.`,
     },
     search: { title: 'Alles sofort finden', message: 'Die Suche gehört zu Premium.' },
   } satisfies Record<Resource['kind'], HeroTexts>),

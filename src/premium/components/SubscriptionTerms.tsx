@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
+import { hyphenateCompounds } from '@/ui/hyphenation';
 import { Text } from '@/ui/Text';
 
 import { getStorePhrases } from '../storePhrases';
@@ -12,11 +13,12 @@ export function SubscriptionTerms(): ReactNode {
   return (
     <View>
       <Text variant="secondary" color="textSecondary" isCentered>
-        {`Das Abo wird über dein ${account} abgerechnet und verlängert sich um je einen Monat, bis du ${inStore} kündigst, spätestens 24 Stunden vor Ablauf.`}
+        {`Das Abo wird über dein ${account} abgerechnet und verlängert sich jeweils um einen Monat, wenn du nicht spätestens 24 Stunden vor Ablauf ${inStore} kündigst.`}
       </Text>
       <View style={styles.links}>
         <Button
           label="Nutzungsbedingungen"
+          shortLabel={hyphenateCompounds('Nutzungsbedingungen')}
           variant="plain"
           isCompact
           style={styles.link}

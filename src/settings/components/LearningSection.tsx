@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DailyGoalStepper } from '@/preferences/components/DailyGoalStepper';
 import { updatePreferences, usePreferences } from '@/preferences/hooks/usePreferences';
 import { ExamDateRow } from '@/readiness/components/ExamDateRow';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { IconBadge } from '@/ui/Icon';
 import { ListGroup, SectionTitle } from '@/ui/ListGroup';
 import { SwitchRow } from '@/ui/ListRow';
@@ -13,10 +14,11 @@ import { spacing } from '@/ui/tokens';
 
 /** Unlike a `ListRow`, it moves the stepper to a second line when the width runs out. */
 function DailyGoalRow(): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
     <Row isSpread style={styles.goalRow}>
       <Row style={styles.goalLabel}>
-        <IconBadge name="flag" />
+        {!isCompact && <IconBadge name="flag" />}
         <View style={styles.goalTexts}>
           <Text variant="bodyStrong">Tagesziel</Text>
           <Text variant="secondary" color="textSecondary">

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/ui/Card';
+import { HyphenatedText } from '@/ui/HyphenatedText';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
-import { Text } from '@/ui/Text';
 
 import type { LegalDocument } from '../legal/legalDocument';
 
@@ -13,13 +13,13 @@ export function LegalScreen({ document }: { document: LegalDocument }): ReactNod
       {document.sections.map(({ heading, paragraphs }) => (
         // A focusable section lets a hardware keyboard scroll the text.
         <Card key={heading} tabIndex={0}>
-          <Text variant="bodyStrong" role="heading">
+          <HyphenatedText variant="bodyStrong" role="heading">
             {heading}
-          </Text>
+          </HyphenatedText>
           {paragraphs.map((paragraph) => (
-            <Text key={paragraph} color="textSecondary" selectable>
+            <HyphenatedText key={paragraph} color="textSecondary" selectable>
               {paragraph}
-            </Text>
+            </HyphenatedText>
           ))}
         </Card>
       ))}

@@ -30,7 +30,7 @@ export function ResetSection(): ReactNode {
       {status === 'confirming' && (
         <ConfirmDialog
           title="Von vorn anfangen?"
-          message="Alle Stufen, Fehler, gemerkten Fragen, Prüfungsergebnisse und deine Serie werden endgültig gelöscht. Dein Abo und deine Einstellungen bleiben."
+          message="Stufen, Fehler, Merkliste, Prüfungsergebnisse und Serie werden endgültig gelöscht. Dein Abo und deine Einstellungen bleiben erhalten."
           confirmLabel="Alles löschen"
           isDestructive
           onConfirm={confirmReset}

@@ -6,7 +6,7 @@ export function getImprint(operator: Operator): LegalDocument {
   return {
     title: 'Impressum',
     sections: [
-      { heading: 'Anbieter nach § 5 DDG', paragraphs: [formatPostalAddress(operator)] },
+      { heading: 'Anbieter nach §\u00A05 DDG', paragraphs: [formatPostalAddress(operator)] },
       { heading: 'Kontakt', paragraphs: [`E-Mail: ${operator.email}\nTelefon: ${operator.phone}`] },
       ...(operator.registration ? [{ heading: 'Weitere Angaben', paragraphs: [operator.registration] }] : []),
       {

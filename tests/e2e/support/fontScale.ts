@@ -1,5 +1,22 @@
+/** Runs in the page. Sets the `fontScale` of `useWindowDimensions`, a constant 1 in the preview, until the next resize. */
+function applyWindowFontScale(fontScale) {
+  const container = document.getElementById('root');
+  const containerKey = Object.keys(container).find((key) => key.startsWith('__reactContainer'));
+  const pendingFibers = [container[containerKey].stateNode.current];
+  for (const fiber of pendingFibers) {
+    pendingFibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (!hook.queue?.dispatch || hook.memoizedState?.fontScale === undefined) continue;
+      // The state is the object that `Dimensions.get` returns, so components that mount later read the new value too.
+      hook.memoizedState.fontScale = fontScale;
+      hook.queue.dispatch({ ...hook.memoizedState });
+    }
+  }
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
 /** Runs in the page. Scales each text as a phone does, up to its `maxFontSizeMultiplier`, which the preview ignores. */
-function applyFontScale(fontScale) {
+function applyTextFontScale(fontScale) {
   document.getElementById('font-scale')?.remove();
   if (fontScale === 1) return;
 
@@ -22,7 +39,8 @@ function applyFontScale(fontScale) {
   );
 }
 
-/** Applies to the texts that are mounted now. */
+/** Switches the layouts that depend on the font scale, then scales the texts that are mounted now. */
 export async function emulateFontScale(page, fontScale) {
-  await page.evaluate(applyFontScale, fontScale);
+  await page.evaluate(applyWindowFontScale, fontScale);
+  await page.evaluate(applyTextFontScale, fontScale);
 }
