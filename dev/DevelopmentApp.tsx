@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { App } from '@/bootstrap/App';
 
 import { createDevelopmentServices } from './createDevelopmentServices';

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Appearance, Platform } from 'react-native';
 import { subscribeKey } from 'valtio/utils';
-
 import { loadBundledContent } from '@/content/bundledContent';
 import { createHttpBackend } from '@/services/backend';
 import { createDeviceContentFiles } from '@/services/contentFiles';

@@ -1,10 +1,8 @@
-const MODULUS = 2 ** 32;
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
 
-/** A repeatable generator of numbers in [0, 1): a linear congruential generator with Numerical Recipes' constants. */
+/** A repeatable generator of numbers in [0, 1). */
 export function createSeededRandom(seed: number): () => number {
-  let state = seed;
-  return function getRandomNumber() {
-    state = (state * 1664525 + 1013904223) % MODULUS;
-    return state / MODULUS;
-  };
+  const generator = mersenne(seed);
+  return () => uniformFloat64(generator);
 }

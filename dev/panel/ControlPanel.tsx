@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-
 import type { Services } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { COLORS_BY_SCHEME, radius, spacing } from '@/ui/tokens';

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { constants, gzipSync } from 'node:zlib';
 
-import { MAX_BUNDLE_BYTES, parseContentBundle, type ContentBundle } from '../../src/content/schema';
+import { MAX_BUNDLE_BYTES } from '../../src/content/limits';
+import { parseContentBundle, type ContentBundle } from '../../src/content/schema';
 
 /** The response bodies of the content routes, serialized and compressed once. */
 export interface PublishedContent {

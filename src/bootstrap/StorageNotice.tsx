@@ -6,12 +6,14 @@ import { dismissCorruptRecordNotice, useStorageStatus } from '@/storage/storageS
 import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 /** Shows storage problems above `children` without covering them. */
 export function StorageNotice({ children }: { children: ReactNode }): ReactNode {
   const { hasWriteError, hasCorruptRecord } = useStorageStatus();
   const insets = useSafeAreaInsets();
   const isVisible = hasWriteError || hasCorruptRecord;
+  useAnnouncement(hasWriteError ? 'Speichern fehlgeschlagen' : undefined);
   return (
     <>
       {isVisible && (
@@ -19,6 +21,7 @@ export function StorageNotice({ children }: { children: ReactNode }): ReactNode 
           {hasWriteError ? (
             <Notice
               icon="warning"
+              maxFontSizeMultiplier={1.2}
               tone="incorrect"
               title="Speichern fehlgeschlagen"
               message="Wir versuchen es weiter. Schaffe Speicherplatz, bevor du die App beendest."
@@ -26,6 +29,7 @@ export function StorageNotice({ children }: { children: ReactNode }): ReactNode 
           ) : (
             <Notice
               icon="warning"
+              maxFontSizeMultiplier={1.2}
               tone="highlight"
               title="Gespeicherte Daten waren beschädigt"
               message="Ein Teil ließ sich nicht lesen. Eine Kopie davon bleibt auf dem Gerät."

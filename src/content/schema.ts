@@ -1,13 +1,10 @@
 import { z } from 'zod';
 
 import { findIntegrityErrors } from './integrity';
+import { ANSWER_COUNT, BASIC_QUESTIONS_PER_SHEET, SPECIFIC_QUESTIONS_PER_SHEET } from './limits';
 import { lightScenarioSchema } from './scenarioSchema';
 
 export const CONTENT_SCHEMA_VERSION = 1;
-export const MAX_BUNDLE_BYTES = 20 * 1024 * 1024;
-export const ANSWER_COUNT = 4;
-export const BASIC_QUESTIONS_PER_SHEET = 7;
-export const SPECIFIC_QUESTIONS_PER_SHEET = 23;
 
 const textSchema = z.string().regex(/\S/, 'Expected non-blank text');
 const soundElementSchema = z.enum(['short', 'long', 'pause', 'bell', 'bellStroke', 'gong']);
@@ -90,7 +87,6 @@ export type Question = z.infer<typeof questionSchema>;
 export type Topic = z.infer<typeof topicSchema>;
 export type ExamSheet = z.infer<typeof examSheetSchema>;
 export type SoundElement = z.infer<typeof soundElementSchema>;
-export type SoundSignal = z.infer<typeof soundSignalSchema>;
 export type LightCharacteristic = z.infer<typeof lightCharacteristicSchema>;
 export type WikiArticle = z.infer<typeof wikiArticleSchema>;
 export type ContentBundle = z.infer<typeof contentBundleSchema>;

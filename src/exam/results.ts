@@ -1,4 +1,4 @@
-import { BASIC_QUESTIONS_PER_SHEET, SPECIFIC_QUESTIONS_PER_SHEET } from '@/content/schema';
+import { BASIC_QUESTIONS_PER_SHEET, SPECIFIC_QUESTIONS_PER_SHEET } from '@/content/limits';
 import { countAttemptQuestions, countCorrectAnswers, type FinishedAttempt } from '@/progress/finishedAttempt';
 import { EXAM_RULES, type ExamScore, type ExamVariant } from '@/progress/passRule';
 import { formatCount } from '@/ui/format';

@@ -1,10 +1,10 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
 import type { Light, LightConfig } from '@/content/scenarioSchema';
+import { LIGHT_COLOURS } from '@/content/lightColours';
 
 import { getVisibleLights } from './arcs';
 import { projectPosition, type Camera, type ScreenPoint } from './camera';
-import { LIGHT_COLOURS } from './lightColours';
 
 /** Visible lights of one name in one vertical line, ordered from top to bottom. They share a label. */
 export type LightGroup = { name: string; colourNames: string; points: ScreenPoint[] };

@@ -35,7 +35,7 @@ export function parsePracticeSource({
 }
 
 /** Wrong list first, then the lowest level, then the longest unseen. Ties keep their order. */
-export function sortByWeakness(questions: Question[], cards: Cards): Question[] {
+function sortByWeakness(questions: Question[], cards: Cards): Question[] {
   return sortBy(questions, [
     ({ id }) => (getCard(cards, id).inWrongList ? 0 : 1),
     ({ id }) => getCard(cards, id).level,

@@ -15,3 +15,7 @@ export function filterWrongList(questions: Question[], cards: Cards): Question[]
 export function filterBookmarked(questions: Question[], cards: Cards): Question[] {
   return questions.filter((question) => getCard(cards, question.id).bookmarked);
 }
+
+export function hasAnsweredAny(questions: Question[], cards: Cards): boolean {
+  return questions.some((question) => getCard(cards, question.id).level > 0);
+}

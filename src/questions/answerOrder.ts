@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { ANSWER_COUNT } from '@/content/schema';
+import { ANSWER_COUNT } from '@/content/limits';
 import { shuffleItems } from '@/services/random';
 
 /** Catalogue answer indices in display order. The catalogue lists the correct answer first. */

@@ -4,7 +4,7 @@ import type { Question } from '@/content/schema';
 
 /** Starts a practice session with exactly these questions, in this order. */
 export function openPractice(questions: readonly Pick<Question, 'id'>[]): void {
-  router.push({ pathname: '/practice', params: { ids: questions.map((question) => question.id).join(',') } });
+  router.navigate({ pathname: '/practice', params: { ids: questions.map((question) => question.id).join(',') } });
 }
 
 export function openArticle(articleId: string): void {
@@ -13,8 +13,4 @@ export function openArticle(articleId: string): void {
 
 export function openSimulator(scenarioId: string, configId?: string): void {
   router.navigate({ pathname: '/lights/[scenarioId]', params: { scenarioId, configId } });
-}
-
-export function openErrorReport(question: Question): void {
-  router.navigate({ pathname: '/feedback', params: { questionId: question.id } });
 }

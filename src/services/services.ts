@@ -1,3 +1,4 @@
+// eslint-disable-next-line import/no-restricted-paths -- Only the type of loadBundledContent's result.
 import type { ContentBundle } from '@/content/schema';
 import type { KeyValueStorage } from '@/storage/record';
 
@@ -14,7 +15,7 @@ export type Network = {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 };
 
-export type SystemAppearance = {
+type SystemAppearance = {
   /** Makes native controls, such as the keyboard, follow the theme. */
   applyTheme(theme: 'system' | 'light' | 'dark'): void;
 };

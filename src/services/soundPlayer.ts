@@ -11,6 +11,8 @@ export function createDeviceSoundPlayer(): SoundPlayer {
 
   function stop(): void {
     player?.pause();
+    // Android keeps a player registered, and resumes it on return to the foreground, until remove is called.
+    player?.remove();
     player?.release();
     player = undefined;
   }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ type AnswerOptionProps = {
   state: AnswerState;
   isDisabled?: boolean;
   onPress: () => void;
-  onLayout?: (event: LayoutChangeEvent) => void;
+  ref?: Ref<View>;
 };
 
 const STATE_SUFFIXES: Record<AnswerState, string> = {
@@ -37,14 +37,7 @@ export function getGradedState(
   return optionIndex === selectedIndex ? 'incorrect' : 'idle';
 }
 
-export function AnswerOption({
-  displayIndex,
-  text,
-  state,
-  isDisabled,
-  onPress,
-  onLayout,
-}: AnswerOptionProps): ReactNode {
+export function AnswerOption({ displayIndex, text, state, isDisabled, onPress, ref }: AnswerOptionProps): ReactNode {
   const styles = useStyles();
   const letter = 'ABCD'[displayIndex];
   return (
@@ -52,7 +45,7 @@ export function AnswerOption({
       label={`${letter}: ${text}${STATE_SUFFIXES[state]}`}
       disabled={isDisabled}
       onPress={onPress}
-      onLayout={onLayout}
+      ref={ref}
       style={[styles.option, styles[state]]}
     >
       {state === 'correct' || state === 'incorrect' ? (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsCompactLayout } from './compactLayout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -44,6 +45,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isIconVisible = !useIsCompactLayout() && icon !== undefined && !isBusy;
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -60,7 +62,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      {isIconVisible && <Icon name={icon} size={20} color={foreground} />}
       <Text
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}

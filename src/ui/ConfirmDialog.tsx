@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { HyphenatedText } from './HyphenatedText';
+import { Text } from './Text';
 
 type ConfirmDialogProps = {
   title: string;
@@ -26,7 +26,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   return (
     <BottomSheet title={title} onClose={onCancel}>
-      <HyphenatedText color="textSecondary">{message}</HyphenatedText>
+      <Text color="textSecondary">{message}</Text>
       <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
       <Button label={cancelLabel} variant="plain" onPress={onCancel} />
     </BottomSheet>

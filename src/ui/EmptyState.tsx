@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
 import { useIsCompactLayout } from './compactLayout';
-import { HyphenatedText } from './HyphenatedText';
 import { IconBadge, type IconName } from './Icon';
+import { Text } from './Text';
 import { spacing, type Tone } from './tokens';
 
 type EmptyStateProps = { icon: IconName; tone?: Tone; title: string; message: string; action?: ButtonAction };
@@ -15,12 +15,12 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <IconBadge name={icon} tone={tone} size={isCompact ? 56 : 80} isRound />
-      <HyphenatedText variant="heading" role="heading" isCentered maxFontSizeMultiplier={1.8} style={styles.spaced}>
+      <Text variant="heading" role="heading" isCentered maxFontSizeMultiplier={1.8} style={styles.spaced}>
         {title}
-      </HyphenatedText>
-      <HyphenatedText color="textSecondary" isCentered style={styles.message}>
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
         {message}
-      </HyphenatedText>
+      </Text>
       {action && <Button {...action} style={[styles.spaced, styles.action]} />}
     </View>
   );

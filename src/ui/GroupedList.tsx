@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { defineStyles } from './theme';
 import { radius, spacing } from './tokens';
 
-export type ListSection<Item> = { key: string; title?: string; icon?: IconName; data: Item[] };
+type ListSection<Item> = { key: string; title?: string; icon?: IconName; data: Item[] };
 
 type GroupedListProps<Item> = {
   sections: ListSection<Item>[];
@@ -31,7 +31,7 @@ export function GroupedList<Item extends { id: string }>({
     <SectionList<Item, ListSection<Item>>
       sections={sections.filter((section) => section.data.length > 0)}
       keyExtractor={(item) => item.id}
-      initialNumToRender={10}
+      initialNumToRender={7}
       windowSize={7}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

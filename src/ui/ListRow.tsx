@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useIsCompactLayout } from './compactLayout';
-import { HyphenatedText } from './HyphenatedText';
 import { Icon, IconBadge, type IconName } from './Icon';
+import { Text } from './Text';
 import { useColors } from './theme';
 import { spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
@@ -30,11 +30,11 @@ function RowBody({ title, subtitle, icon, tone, leading }: ListRowProps): ReactN
     <View style={[styles.body, isCompact && styles.compactBody]}>
       {icon ? isIconVisible && <IconBadge name={icon} tone={tone} /> : leading}
       <View style={isCompact ? styles.compactTexts : styles.texts}>
-        <HyphenatedText variant="bodyStrong">{title}</HyphenatedText>
+        <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && (
-          <HyphenatedText variant="secondary" color="textSecondary">
+          <Text variant="secondary" color="textSecondary">
             {subtitle}
-          </HyphenatedText>
+          </Text>
         )}
       </View>
     </View>
@@ -84,7 +84,8 @@ export function SwitchRow({ value, onChange, ...bodyProps }: SwitchRowProps): Re
       </View>
       <Switch
         {...thumbColors}
-        aria-label={bodyProps.title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={bodyProps.title}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.level0, true: colors.level3 }}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCompactLayout } from './compactLayout';
-import { HyphenatedText } from './HyphenatedText';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { useColors } from './theme';
 import { radius, spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
@@ -38,13 +38,13 @@ export function Notice({
       {!isCompact && <Icon name={icon} size={24} color={tone} />}
       <View style={styles.texts}>
         {title !== undefined && (
-          <HyphenatedText maxFontSizeMultiplier={maxFontSizeMultiplier} variant="bodyStrong">
+          <Text maxFontSizeMultiplier={maxFontSizeMultiplier} variant="bodyStrong">
             {title}
-          </HyphenatedText>
+          </Text>
         )}
-        <HyphenatedText maxFontSizeMultiplier={maxFontSizeMultiplier} variant="secondary">
+        <Text maxFontSizeMultiplier={maxFontSizeMultiplier} variant="secondary">
           {message}
-        </HyphenatedText>
+        </Text>
       </View>
     </>
   );

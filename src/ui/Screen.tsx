@@ -10,6 +10,7 @@ type ScreenProps = {
   header?: ReactNode;
   /** Fixed below the content and above the keyboard. Holds the primary action. */
   footer?: ReactNode;
+  isFooterHidden?: boolean;
   /** In a tab the tab bar takes the bottom inset. A sheet on iOS starts below the status bar. */
   presentation?: 'full' | 'tab' | 'sheet';
   /** False if the child scrolls itself, such as a FlatList. */
@@ -23,6 +24,7 @@ type ScreenProps = {
 export function Screen({
   header,
   footer,
+  isFooterHidden = false,
   presentation = 'full',
   isScrollable = true,
   scrollRef,
@@ -46,7 +48,10 @@ export function Screen({
           ref={scrollRef}
           onLayout={onViewportLayout}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) }]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.lg + (footer && !isFooterHidden ? 0 : bottomInset) },
+          ]}
         >
           {children}
         </ScrollView>
@@ -54,7 +59,11 @@ export function Screen({
         <View style={styles.fixedContent}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>{footer}</View>
+        <View
+          style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }, isFooterHidden && styles.hidden]}
+        >
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -63,6 +72,7 @@ export function Screen({
 const useStyles = defineStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+  hidden: { display: 'none' },
   fixedContent: { flex: 1 },
   footer: {
     backgroundColor: colors.surface,

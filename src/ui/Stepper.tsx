@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type StepperProps = {
   label: string;
@@ -17,6 +18,7 @@ type StepperProps = {
 };
 
 export function Stepper({ label, value, min, max, step, size = 'regular', onChange }: StepperProps): ReactNode {
+  useAnnouncement(`${label} ${value}`);
   const isLarge = size === 'large';
   const buttonProps = { color: 'primary', background: 'primaryContainer', size: isLarge ? 56 : undefined } as const;
   return (
@@ -28,7 +30,7 @@ export function Stepper({ label, value, min, max, step, size = 'regular', onChan
         isDisabled={value <= min}
         onPress={() => onChange(clamp(value - step, min, max))}
       />
-      <Text variant={isLarge ? 'title' : 'bodyStrong'} isTabular isCentered aria-live="polite" style={styles[size]}>
+      <Text variant={isLarge ? 'title' : 'bodyStrong'} isTabular isCentered style={styles[size]}>
         {value}
       </Text>
       <IconButton

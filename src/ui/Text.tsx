@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useIsCompactLayout } from './compactLayout';
+import { hyphenateCompounds } from './hyphenation';
 import { spaceSignalSymbols } from './signalSpacing';
 import { useColors } from './theme';
 import { type ColorRole, typography } from './tokens';
@@ -29,6 +31,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const isHyphenated = useIsCompactLayout() && typeof children === 'string';
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -42,7 +45,7 @@ export function Text({
       ]}
       {...props}
     >
-      {spaceSignalSymbols(children)}
+      {spaceSignalSymbols(isHyphenated ? hyphenateCompounds(children) : children)}
     </NativeText>
   );
 }

@@ -23,7 +23,7 @@ export function ThumbnailRow({ svg, children, ...touchableProps }: ThumbnailRowP
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       ) : (
         <View testID="thumbnail" style={[styles.thumbnail, { width }]}>
-          <VectorImage svg={svg} style={[styles.image, { width }]} />
+          <VectorImage svg={svg} isDeferred style={[styles.image, { width }]} />
         </View>
       )}
     </Touchable>

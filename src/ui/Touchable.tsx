@@ -1,10 +1,11 @@
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, type Ref, useId } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -16,6 +17,7 @@ type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<View>;
 };
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

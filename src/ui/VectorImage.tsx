@@ -1,9 +1,9 @@
-import { type ReactNode, useId } from 'react';
+import { type ReactNode, useDeferredValue, useId } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 /** Width over height of the SVG's viewBox. The content schema guarantees a viewBox. */
-export function getAspectRatio(svg: string): number {
+function getAspectRatio(svg: string): number {
   const [, width, height] = /viewBox="0 0 ([\d.]+) ([\d.]+)"/.exec(svg) ?? [];
   return Number(width) / Number(height);
 }
@@ -13,12 +13,20 @@ function prefixIds(svg: string, prefix: string): string {
   return svg.replace(/ id="|url\(#|href="#/g, (idStart) => idStart + prefix);
 }
 
+type VectorImageProps = {
+  svg: string;
+  style?: StyleProp<ViewStyle>;
+  /** Reserves the space in the first frame and draws in a background render. */
+  isDeferred?: boolean;
+};
+
 /** SVG text at the width of its parent or `style`. Decorative: the parent carries the label. */
-export function VectorImage({ svg, style }: { svg: string; style?: StyleProp<ViewStyle> }): ReactNode {
+export function VectorImage({ svg, style, isDeferred = false }: VectorImageProps): ReactNode {
   const idPrefix = useId();
+  const isDrawn = useDeferredValue(true, !isDeferred);
   return (
     <View aria-hidden style={[{ aspectRatio: getAspectRatio(svg), overflow: 'hidden' }, style]}>
-      <SvgXml xml={prefixIds(svg, idPrefix)} width="100%" height="100%" />
+      {isDrawn && <SvgXml xml={prefixIds(svg, idPrefix)} width="100%" height="100%" />}
     </View>
   );
 }

@@ -12,17 +12,16 @@ const COMPOUND_PREFIXES = [
   'Führer',
   'Gefahren',
   'Gleichtakt',
+  'Gleichtakt',
   'Karten',
+  'Kardinal',
+  'Kompass',
   'Magnet',
   'Manövrier',
   'Maschinen',
   'Massen',
   'Motoren',
-  'Navigations',
-  'Nutzungs',
   'Polizei',
-  'Positions',
-  'Prüfungs',
   'schief',
   'Schifffahrts',
   'Schlepp',
@@ -35,15 +34,21 @@ const COMPOUND_PREFIXES = [
   'Tiefgang',
   'unüber',
   'Verbots',
+  'Verkehrs',
   'Veröffent',
   'Wasser',
   'Werbe',
   'wieder',
   'zurück',
-  'Übungs',
 ];
 
-const COMPOUND_PREFIX_PATTERN = new RegExp(`(${COMPOUND_PREFIXES.join('|')})(?=[a-zäöüß]{5})`, 'gi');
+/** Word endings with a linking s, which always mark the joint of a compound. */
+const LINKING_ENDINGS = ['ungs', 'heits', 'keits', 'schafts', 'ions'];
+
+const COMPOUND_PREFIX_PATTERN = new RegExp(
+  `(${[...COMPOUND_PREFIXES, ...LINKING_ENDINGS].join('|')})(?=[a-zäöüß]{5})`,
+  'gi',
+);
 
 /** Inserts soft hyphens into long compounds. iOS has no automatic hyphenation and would break them at any letter. */
 export function hyphenateCompounds(text: string): string {

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns';
 import { sumBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startApplication } from '@/bootstrap/startApplication';
 import { loadBundledContent } from '@/content/bundledContent';

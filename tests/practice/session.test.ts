@@ -1,5 +1,5 @@
 import { countBy, range, uniqBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { loadBundledContent } from '@/content/bundledContent';
 import { advanceSession, answerStep, createSession, getCurrentStep, isStepCorrect } from '@/practice/session';

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
-import { MAX_BUNDLE_BYTES, parseContentBundle } from '@/content/schema';
+import { MAX_BUNDLE_BYTES } from '@/content/limits';
+import { parseContentBundle } from '@/content/schema';
 import { createHttpBackend } from '@/services/backend';
 
 import type { FakeBackendState, Fault } from '../../dev/backend/controlContract';

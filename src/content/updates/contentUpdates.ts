@@ -6,7 +6,8 @@ import type { Services } from '@/services/services';
 
 import { contentLock } from '../contentLock';
 import { getContent, setContent } from '../hooks/useContent';
-import { type ContentBundle, MAX_BUNDLE_BYTES } from '../schema';
+import { MAX_BUNDLE_BYTES } from '../limits';
+import type { ContentBundle } from '../schema';
 import { deleteBundlesBelow, parseReplacementBundle, readNewestBundle, storeBundle } from './bundleStorage';
 import { applyPendingBundle, getAppliedVersion, getNewestBundle, setPendingBundle } from './hooks/useContentUpdate';
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContent } from '@/content/hooks/useContent';
@@ -8,6 +8,7 @@ import { isResourceAllowed } from '@/premium/access';
 import { useAccess } from '@/premium/hooks/useAccess';
 import { useExamHistory } from '@/progress/hooks/useExamHistory';
 import { type ExamVariant, examVariantSchema, getDefaultVariant } from '@/progress/passRule';
+import { Deferred } from '@/ui/Deferred';
 import { ListGroup, SectionTitle } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
@@ -23,6 +24,7 @@ import { ExamHistory } from './ExamHistory';
 import { SheetTile } from './SheetTile';
 
 const VARIANT_OPTIONS = examVariantSchema.options.map((value) => ({ value, label: VARIANT_LABELS[value] }));
+const FIRST_FRAME_SHEET_COUNT = 15;
 
 export function ExamPickerScreen(): ReactNode {
   const { sheets } = useContent();
@@ -31,6 +33,7 @@ export function ExamPickerScreen(): ReactNode {
   const access = useAccess();
   const [selectedVariant, setSelectedVariant] = useState<ExamVariant>();
   const variant = selectedVariant ?? getDefaultVariant(holdsInlandLicence);
+  const mountedSheetCount = useDeferredValue(sheets.length, FIRST_FRAME_SHEET_COUNT);
   const bestAttempts = findBestAttempts(attempts, variant);
 
   return (
@@ -49,7 +52,7 @@ export function ExamPickerScreen(): ReactNode {
         </Text>
       </Row>
       <View style={styles.grid}>
-        {sheets.map(({ number }) => (
+        {sheets.slice(0, mountedSheetCount).map(({ number }) => (
           <SheetTile
             key={number}
             sheetNumber={number}
@@ -59,16 +62,18 @@ export function ExamPickerScreen(): ReactNode {
           />
         ))}
       </View>
-      <ListGroup>
-        <ListRow
-          icon="map"
-          title="Navigationsaufgabe"
-          subtitle="Gehört zu jeder echten Prüfung"
-          onPress={() => router.navigate('/chartwork')}
-        />
-      </ListGroup>
-      <SectionTitle>Verlauf</SectionTitle>
-      <ExamHistory attempts={attempts} />
+      <Deferred>
+        <ListGroup>
+          <ListRow
+            icon="map"
+            title="Navigationsaufgabe"
+            subtitle="Gehört zu jeder echten Prüfung"
+            onPress={() => router.navigate('/chartwork')}
+          />
+        </ListGroup>
+        <SectionTitle>Verlauf</SectionTitle>
+        <ExamHistory attempts={attempts} />
+      </Deferred>
     </Screen>
   );
 }

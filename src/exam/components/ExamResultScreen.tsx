@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { findQuestions } from '@/content/content';
@@ -26,6 +26,9 @@ function ExamResult({ attempt }: { attempt: FinishedAttempt }): ReactNode {
   const missedQuestions = questions.filter((question) => attempt.answers[question.id] !== question.correctIndex);
   const hasMistakes = missedQuestions.length > 0;
   const [filter, setFilter] = useState<'mistakes' | 'all'>(hasMistakes ? 'mistakes' : 'all');
+  // The outcome appears first. The review starts below the fold.
+  const isReviewMounted = useDeferredValue(true, false);
+  const filteredQuestions = filter === 'all' ? questions : missedQuestions;
 
   useEffect(() => {
     if (getExamSession().unseenAttemptId !== attempt.id) return;
@@ -46,7 +49,7 @@ function ExamResult({ attempt }: { attempt: FinishedAttempt }): ReactNode {
       }
     >
       <FlatList
-        data={filter === 'all' ? questions : missedQuestions}
+        data={isReviewMounted ? filteredQuestions : []}
         initialNumToRender={1}
         maxToRenderPerBatch={3}
         contentContainerStyle={styles.list}

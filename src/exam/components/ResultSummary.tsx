@@ -1,22 +1,20 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FinishedAttempt } from '@/progress/finishedAttempt';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { ResultHeader } from '@/ui/ResultHeader';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { defineStyles } from '@/ui/theme';
+import { ThresholdBar } from '@/ui/ThresholdBar';
 import { spacing } from '@/ui/tokens';
 
 import { describeFailure, type ExamPart, formatOutcome, formatScore, getExamParts } from '../results';
 
 function PartScore({ part, correctCount }: { part: ExamPart; correctCount: number }): ReactNode {
-  const styles = useStyles();
   const { title, questionCount, minCorrect } = part;
   return (
     <View accessible style={styles.part}>
@@ -24,13 +22,11 @@ function PartScore({ part, correctCount }: { part: ExamPart; correctCount: numbe
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="bodyStrong" isTabular>{`${correctCount} von ${questionCount}`}</Text>
       </Row>
-      <View>
-        <ProgressBar
-          fraction={correctCount / questionCount}
-          color={correctCount >= minCorrect ? 'level3' : 'incorrect'}
-        />
-        <View style={[styles.threshold, { left: `${(100 * minCorrect) / questionCount}%` }]} />
-      </View>
+      <ThresholdBar
+        fraction={correctCount / questionCount}
+        thresholdFraction={minCorrect / questionCount}
+        color={correctCount >= minCorrect ? 'level3' : 'incorrect'}
+      />
       <Text variant="secondary" color="textSecondary">{`Mindestens ${minCorrect} nötig`}</Text>
     </View>
   );
@@ -65,15 +61,6 @@ export function ResultSummary({ attempt }: { attempt: FinishedAttempt }): ReactN
   );
 }
 
-const useStyles = defineStyles((colors) => ({
+const styles = StyleSheet.create({
   part: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
-  threshold: {
-    position: 'absolute',
-    top: -4,
-    width: 3,
-    height: 16,
-    marginLeft: -1.5,
-    borderRadius: 2,
-    backgroundColor: colors.text,
-  },
-}));
+});

@@ -6,9 +6,9 @@ import { useContent } from '@/content/hooks/useContent';
 import { usePreferences } from '@/preferences/hooks/usePreferences';
 import type { Access } from '@/premium/access';
 import { useAccess } from '@/premium/hooks/useAccess';
-import { getCard } from '@/progress/cardBox';
 import { countStreakDays, getDailyLog } from '@/progress/dailyLog';
 import { useProgress } from '@/progress/hooks/useProgress';
+import { hasAnsweredAny } from '@/progress/questionFilters';
 import { useCurrentTime } from '@/services/currentTime';
 import { BrandBackground } from '@/ui/BrandBackground';
 import { Button } from '@/ui/Button';
@@ -39,7 +39,7 @@ export function DailyGoalHero(): ReactNode {
   const { answeredCount } = getDailyLog(dailyLogs, now);
   const streakDays = countStreakDays(dailyLogs, now);
   const isGoalReached = answeredCount >= dailyGoal;
-  const hasStarted = questions.some((question) => getCard(cards, question.id).level > 0);
+  const hasStarted = hasAnsweredAny(questions, cards);
 
   return (
     <View style={styles.hero}>

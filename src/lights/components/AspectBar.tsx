@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useIsNarrowLayout } from '@/ui/compactLayout';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -11,9 +12,6 @@ import { MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
 
 import { getAspectName } from '../aspect';
 import type { Orbit } from '../hooks/useOrbit';
-
-/** Window width, in points at normal text size, below which the hint would not fit beside the buttons. */
-const MIN_WIDTH_FOR_HINT = 350;
 
 /** The vessel from above, bow up, with the observer as a dot on the ring. */
 function AspectDial({ angle }: Pick<Orbit, 'angle'>): ReactNode {
@@ -36,7 +34,7 @@ function AspectDial({ angle }: Pick<Orbit, 'angle'>): ReactNode {
 }
 
 export function AspectBar({ orbit }: { orbit: Orbit }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row style={styles.bar}>
       <AspectDial angle={orbit.angle} />
@@ -44,7 +42,7 @@ export function AspectBar({ orbit }: { orbit: Orbit }): ReactNode {
         <Text variant="secondaryStrong" maxFontSizeMultiplier={1.3}>
           {getAspectName(orbit.bearingDeg)}
         </Text>
-        {width / fontScale >= MIN_WIDTH_FOR_HINT && (
+        {!isNarrow && (
           <Text variant="secondary" color="onBrandSecondary">
             Wischen zum Drehen
           </Text>

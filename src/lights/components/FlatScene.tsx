@@ -4,13 +4,13 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Rect, Stop 
 
 import type { Light, LightConfig } from '@/content/scenarioSchema';
 import { COLORS_BY_SCHEME } from '@/ui/tokens';
+import { LIGHT_COLOURS } from '@/content/lightColours';
 
 import { getVisibleLights } from '../arcs';
 import { getCamera, getUncoveredShare, projectPosition, type Camera, type Viewport } from '../camera';
 import { createDayShapes } from '../geometry/dayShapes';
 import { PAINTS } from '../geometry/paints';
 import { createVesselModel } from '../geometry/vesselModel';
-import { LIGHT_COLOURS } from '../lightColours';
 import { getSilhouettePath } from '../silhouette';
 
 const NIGHT_PALETTE = { zenith: '#030713', horizon: '#22406B', sea: '#10233F', vessel: '#03070F' };

@@ -1,10 +1,10 @@
 import type { Light, LightConfig } from '@/content/scenarioSchema';
 import { COLORS_BY_SCHEME } from '@/ui/tokens';
+import { LIGHT_COLOURS } from '@/content/lightColours';
 
 import { getVisibleLights, isLightLit, isLightVisible } from '../arcs';
 import { getCamera, getUncoveredShare, type Camera, type Viewport } from '../camera';
 import { parseHexColour } from '../geometry/vertexBuffers';
-import { LIGHT_COLOURS } from '../lightColours';
 import { MAX_SPILL_LIGHT_COUNT } from './vesselShaders';
 
 /** The sea fades into the answer panel between these offsets from the viewport's bottom, in points. */

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getQuestionNumber } from '@/content/content';
 import { useContent } from '@/content/hooks/useContent';
@@ -10,7 +9,8 @@ import { useProgress } from '@/progress/hooks/useProgress';
 import { BookmarkButton } from '@/questions/components/BookmarkButton';
 import { getQuestionHref } from '@/questions/components/QuestionRow';
 import { QuestionSolution } from '@/questions/components/QuestionSolution';
-import { openErrorReport, openPractice } from '@/questions/questionLinks';
+import { ReportErrorButton } from '@/questions/components/ReportErrorButton';
+import { openPractice } from '@/questions/questionLinks';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -46,16 +46,7 @@ export function QuestionReviewScreen({ questionId }: { questionId: string }): Re
           subtitle={formatMistakes(card)}
         />
       </ListGroup>
-      <Button
-        label="Fehler melden"
-        icon="flag-outline"
-        variant="plain"
-        isCompact
-        style={styles.report}
-        onPress={() => openErrorReport(question)}
-      />
+      <ReportErrorButton questionId={question.id} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ report: { alignSelf: 'center' } });

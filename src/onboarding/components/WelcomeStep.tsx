@@ -5,7 +5,6 @@ import Svg, { Circle, G } from 'react-native-svg';
 import { useContent } from '@/content/hooks/useContent';
 import { BrandBackground } from '@/ui/BrandBackground';
 import { Button } from '@/ui/Button';
-import { HyphenatedText } from '@/ui/HyphenatedText';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
@@ -47,9 +46,9 @@ export function WelcomeStep({ onNext }: StepProps): ReactNode {
         <Text variant="title" color="onBrand" role="heading">
           Seeklar
         </Text>
-        <HyphenatedText color="onBrandSecondary" isCentered>
+        <Text color="onBrandSecondary" isCentered>
           Sicher durch die Theorieprüfung zum Sportbootführerschein See
-        </HyphenatedText>
+        </Text>
       </View>
       <ListGroup>
         <ListRow icon="albums" title={`${questions.length} Fragen`} subtitle="Jede mit Erklärung und Merksatz" />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Question } from '@/content/schema';
@@ -14,28 +14,40 @@ import type { SessionAnswer } from '../session';
 /** With large text the explanation scrolls, so the answers stay visible. */
 const MAX_EXPLANATION_HEIGHT_FRACTION = 0.24;
 
-type FeedbackFooterProps = { question: Question; answer: SessionAnswer; onNext: () => void };
+type FeedbackFooterProps = { question: Question; answer: SessionAnswer | undefined; onNext: () => void };
 
 function formatLevelChange({ levelBefore, levelAfter }: SessionAnswer): string {
   if (levelBefore === levelAfter) return `Bleibt auf ${formatLevel(levelAfter)}`;
   return `${formatLevel(levelBefore)} → ${levelBefore === 0 ? formatLevel(levelAfter) : levelAfter}`;
 }
 
+function Verdict({ answer, isCorrect }: { answer: SessionAnswer; isCorrect: boolean }): ReactNode {
+  return (
+    <Row isSpread>
+      <Text variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
+        {isCorrect ? 'Richtig' : 'Leider falsch'}
+      </Text>
+      <Text variant="secondary" color="textSecondary" isTabular>
+        {formatLevelChange(answer)}
+      </Text>
+    </Row>
+  );
+}
+
 export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps): ReactNode {
   const { scenarioId } = question;
-  const isCorrect = answer.selectedIndex === question.correctIndex;
+  const scrollRef = useRef<ScrollView>(null);
   const maxHeight = useWindowDimensions().height * MAX_EXPLANATION_HEIGHT_FRACTION;
+
+  function showNextQuestion(): void {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    onNext();
+  }
+
   return (
     <>
-      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.explanation}>
-        <Row isSpread>
-          <Text variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
-            {isCorrect ? 'Richtig' : 'Leider falsch'}
-          </Text>
-          <Text variant="secondary" color="textSecondary" isTabular>
-            {formatLevelChange(answer)}
-          </Text>
-        </Row>
+      <ScrollView ref={scrollRef} style={{ maxHeight }} contentContainerStyle={styles.explanation}>
+        {answer && <Verdict answer={answer} isCorrect={answer.selectedIndex === question.correctIndex} />}
         <Text variant="secondary">{question.explanation}</Text>
       </ScrollView>
       <Row style={styles.actions}>
@@ -49,7 +61,7 @@ export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps
             onPress={() => openSimulator(scenarioId, question.lightConfigId)}
           />
         )}
-        <Button label="Weiter" style={styles.next} onPress={onNext} />
+        <Button label="Weiter" style={styles.next} onPress={showNextQuestion} />
       </Row>
     </>
   );

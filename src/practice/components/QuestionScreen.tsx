@@ -1,13 +1,12 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { type LayoutChangeEvent, type LayoutRectangle, type ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { getQuestionNumber } from '@/content/content';
 import { useContent } from '@/content/hooks/useContent';
 import { BookmarkButton } from '@/questions/components/BookmarkButton';
 import { QuestionPrompt } from '@/questions/components/QuestionPrompt';
-import { openErrorReport } from '@/questions/questionLinks';
+import { ReportErrorButton } from '@/questions/components/ReportErrorButton';
 import { AnswerOption, getGradedState } from '@/ui/AnswerOption';
-import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -30,16 +29,19 @@ export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }:
   const { question, answerOrder, answer } = step;
   const topicTitle = useContent().topicsById.get(question.topicId)?.title;
   const scrollRef = useRef<ScrollView>(null);
-  const optionLayouts = useRef<LayoutRectangle[]>([]);
+  const contentRef = useRef<View>(null);
+  const correctOptionRef = useRef<View>(null);
 
   useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
 
   /** Runs when the footer appears and shrinks the viewport. */
   function revealCorrectOption({ nativeEvent }: LayoutChangeEvent): void {
-    const layout = optionLayouts.current[answerOrder.indexOf(question.correctIndex)];
-    if (!answer || isStepCorrect(step) || !layout) return;
-    const offsetToShowBottom = layout.y + layout.height + spacing.lg - nativeEvent.layout.height;
-    scrollRef.current?.scrollTo({ y: Math.max(Math.min(offsetToShowBottom, layout.y), 0), animated: false });
+    if (!answer || isStepCorrect(step) || !contentRef.current) return;
+    const viewportHeight = nativeEvent.layout.height;
+    correctOptionRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offsetToShowBottom = top + height + spacing.lg - viewportHeight;
+      scrollRef.current?.scrollTo({ y: Math.max(Math.min(offsetToShowBottom, top), 0), animated: false });
+    });
   }
 
   return (
@@ -58,32 +60,27 @@ export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }:
           </Row>
         </ScreenHeader>
       }
-      footer={answer && <FeedbackFooter question={question} answer={answer} onNext={onNext} />}
+      // The footer stays mounted, so a tap only reveals it.
+      footer={<FeedbackFooter question={question} answer={answer} onNext={onNext} />}
+      isFooterHidden={!answer}
     >
-      <QuestionPrompt question={question} caption={`Frage ${getQuestionNumber(question)} · ${topicTitle}`} />
-      {answerOrder.map((answerIndex, displayIndex) => (
-        <AnswerOption
-          key={displayIndex}
-          displayIndex={displayIndex}
-          text={question.answers[answerIndex]}
-          state={getGradedState(answerIndex, question.correctIndex, answer?.selectedIndex)}
-          isDisabled={answer !== undefined}
-          onPress={() => onSelect(answerIndex)}
-          onLayout={({ nativeEvent }) => {
-            optionLayouts.current[displayIndex] = nativeEvent.layout;
-          }}
-        />
-      ))}
-      <Button
-        label="Fehler melden"
-        icon="flag-outline"
-        variant="plain"
-        isCompact
-        style={styles.report}
-        onPress={() => openErrorReport(question)}
-      />
+      <View ref={contentRef} style={styles.content}>
+        <QuestionPrompt question={question} caption={`Frage ${getQuestionNumber(question)} · ${topicTitle}`} />
+        {answerOrder.map((answerIndex, displayIndex) => (
+          <AnswerOption
+            key={displayIndex}
+            displayIndex={displayIndex}
+            text={question.answers[answerIndex]}
+            state={getGradedState(answerIndex, question.correctIndex, answer?.selectedIndex)}
+            isDisabled={answer !== undefined}
+            onPress={() => onSelect(answerIndex)}
+            ref={answerIndex === question.correctIndex ? correctOptionRef : undefined}
+          />
+        ))}
+        <ReportErrorButton questionId={question.id} />
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ progressBar: { flex: 1 }, report: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ progressBar: { flex: 1 }, content: { gap: spacing.md } });

@@ -22,14 +22,14 @@ export function SubscriptionTerms(): ReactNode {
           variant="plain"
           isCompact
           style={styles.link}
-          onPress={() => router.navigate('/settings/terms')}
+          onPress={() => router.navigate('/settings/terms?presentation=sheet')}
         />
         <Button
           label="Datenschutz"
           variant="plain"
           isCompact
           style={styles.link}
-          onPress={() => router.navigate('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy?presentation=sheet')}
         />
       </View>
     </View>

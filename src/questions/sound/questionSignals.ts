@@ -1,6 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { ANSWER_COUNT, type Question, type SoundElement } from '@/content/schema';
+import { ANSWER_COUNT } from '@/content/limits';
+import type { Question, SoundElement } from '@/content/schema';
 
 const DURATION_ANSWER_PATTERN = /Sekunden?\.?$/;
 

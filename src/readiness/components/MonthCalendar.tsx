@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { formatGermanDate, formatLongDate, getMonthWeeks } from '../calendar';
 
@@ -58,10 +59,11 @@ export function MonthCalendar({ selectedDayKey, onSelect }: MonthCalendarProps):
   const now = useCurrentTime();
   const [month, setMonth] = useState(() => (selectedDayKey === null ? now : max([now, parseISO(selectedDayKey)])));
   const monthTitle = formatGermanDate(month, 'LLLL yyyy');
+  useAnnouncement(monthTitle);
   return (
     <View style={styles.calendar}>
       <Row>
-        <Text variant="bodyStrong" aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
           {monthTitle}
         </Text>
         <IconButton

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useContent } from '@/content/hooks/useContent';
 import { usePreferences } from '@/preferences/hooks/usePreferences';
+import { hasAnsweredAny } from '@/progress/questionFilters';
+import { Deferred } from '@/ui/Deferred';
 import { ListGroup, SectionTitle } from '@/ui/ListGroup';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
@@ -21,7 +24,7 @@ export function ProgressScreen(): ReactNode {
   const { examDate } = usePreferences();
   const readiness = estimateReadiness(input);
   const topicPotential = findMostValuableTopic(input);
-  const hasStarted = Object.values(input.cards).some((card) => card.level > 0);
+  const hasStarted = hasAnsweredAny(useContent().questions, input.cards);
 
   return (
     <Screen header={<ScreenHeader title="Prüfungsreife" />}>
@@ -39,19 +42,21 @@ export function ProgressScreen(): ReactNode {
           <PartEstimates parts={estimateParts(input)} />
         </>
       )}
-      {topicPotential && (
-        <>
-          <SectionTitle>Hier holst du am meisten</SectionTitle>
-          <TopicPotentialCard {...topicPotential} readiness={readiness} />
-        </>
-      )}
-      <SectionTitle>Die letzten 30 Tage</SectionTitle>
-      <ActivityCard />
-      <SectionTitle>Deine Bögen</SectionTitle>
-      <ExamTrendCard />
-      <Text variant="secondary" color="textSecondary" isCentered>
-        Die Prüfungsreife ist eine Schätzung, keine Garantie. Die Navigationsaufgabe ist nicht eingerechnet.
-      </Text>
+      <Deferred>
+        {topicPotential && (
+          <>
+            <SectionTitle>Hier holst du am meisten heraus</SectionTitle>
+            <TopicPotentialCard {...topicPotential} readiness={readiness} />
+          </>
+        )}
+        <SectionTitle>Die letzten 30 Tage</SectionTitle>
+        <ActivityCard />
+        <SectionTitle>Deine Bögen</SectionTitle>
+        <ExamTrendCard />
+        <Text variant="secondary" color="textSecondary" isCentered>
+          Die Prüfungsreife ist eine Schätzung, keine Garantie. Die Navigationsaufgabe ist nicht eingerechnet.
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

@@ -49,9 +49,7 @@ export function StudyPlanCard(): ReactNode {
           onPress={openCalendar}
         />
         <View style={styles.advice}>
-          <Text variant="secondary" aria-live="polite">
-            {message}
-          </Text>
+          <Text variant="secondary">{message}</Text>
           {action && <Button {...getButtonAction(action, openCalendar)} variant="secondary" isCompact />}
         </View>
       </ListGroup>

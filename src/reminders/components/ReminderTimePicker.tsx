@@ -6,6 +6,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { formatTimeField, parseTime, shiftTimeField, type TimeOfDay } from '../reminderTime';
 
@@ -15,11 +16,12 @@ function TimeField({ field, label, step }: { field: keyof TimeOfDay; label: stri
   const { reminderTime } = usePreferences();
   const shiftTime = (amount: number): void =>
     updatePreferences({ reminderTime: shiftTimeField(reminderTime, field, amount) });
+  useAnnouncement(formatTimeField(parseTime(reminderTime)[field]));
   const buttonColors = { color: 'primary', background: 'primaryContainer' } as const;
   return (
     <View style={styles.field}>
       <IconButton {...buttonColors} icon="chevron-up" label={`${label} erhöhen`} onPress={() => shiftTime(step)} />
-      <Text variant="title" isTabular aria-live="polite" maxFontSizeMultiplier={1.6}>
+      <Text variant="title" isTabular maxFontSizeMultiplier={1.6}>
         {formatTimeField(parseTime(reminderTime)[field])}
       </Text>
       <IconButton

@@ -1,25 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/ui/Card';
-import { HyphenatedText } from '@/ui/HyphenatedText';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Text } from '@/ui/Text';
 
 import type { LegalDocument } from '../legal/legalDocument';
 
 export function LegalScreen({ document }: { document: LegalDocument }): ReactNode {
+  // The paywall sets this parameter, because iOS presents every screen above a sheet as a sheet.
+  const isSheet = useLocalSearchParams().presentation === 'sheet';
   return (
-    <Screen header={<ScreenHeader title={document.title} />}>
+    <Screen presentation={isSheet ? 'sheet' : 'full'} header={<ScreenHeader title={document.title} />}>
       {document.sections.map(({ heading, paragraphs }) => (
         // A focusable section lets a hardware keyboard scroll the text.
         <Card key={heading} tabIndex={0}>
-          <HyphenatedText variant="bodyStrong" role="heading">
+          <Text variant="bodyStrong" role="heading">
             {heading}
-          </HyphenatedText>
+          </Text>
           {paragraphs.map((paragraph) => (
-            <HyphenatedText key={paragraph} color="textSecondary" selectable>
+            <Text key={paragraph} color="textSecondary" selectable>
               {paragraph}
-            </HyphenatedText>
+            </Text>
           ))}
         </Card>
       ))}

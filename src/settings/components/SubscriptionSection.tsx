@@ -34,9 +34,16 @@ export function SubscriptionSection(): ReactNode {
   const { runningAction, outcome, startAction } = useStoreAction();
 
   function renderActionRow(action: StoreAction, title: string, icon: 'card' | 'refresh'): ReactNode {
-    const spinner =
-      runningAction === action ? <ActivityIndicator color={colors.primary} aria-label="Bitte warten" /> : undefined;
-    return <ListRow icon={icon} title={title} trailing={spinner} onPress={() => startAction(action)} />;
+    const spinner = runningAction === action ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined;
+    return (
+      <ListRow
+        icon={icon}
+        title={title}
+        label={spinner ? `${title}, bitte warten` : title}
+        trailing={spinner}
+        onPress={() => startAction(action)}
+      />
+    );
   }
 
   return (

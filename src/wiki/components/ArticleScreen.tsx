@@ -5,6 +5,7 @@ import { useContent } from '@/content/hooks/useContent';
 import type { Question } from '@/content/schema';
 import { openPractice } from '@/questions/questionLinks';
 import { Button, type ButtonAction } from '@/ui/Button';
+import { Deferred } from '@/ui/Deferred';
 import { formatCount } from '@/ui/format';
 import { NotFoundScreen } from '@/ui/NotFoundScreen';
 import { Screen } from '@/ui/Screen';
@@ -35,14 +36,16 @@ export function ArticleScreen({ articleId }: { articleId: string }): ReactNode {
     <Screen header={<ScreenHeader />} footer={practiceAction && <Button {...practiceAction} />}>
       <ArticleTitle title={article.title} caption={content.topicsById.get(article.topicId)?.title} />
       <ArticleBody markdown={article.bodyMarkdown} />
-      <MnemonicBox mnemonic={article.mnemonic} />
-      {article.legalBasis !== undefined && (
-        <Text variant="secondary" color="textSecondary">{`Grundlage: ${article.legalBasis}`}</Text>
-      )}
-      <SoundSection article={article} />
-      <LightSection article={article} />
-      <SimulatorSection article={article} />
-      <QuestionSection questions={questions} />
+      <Deferred>
+        <MnemonicBox mnemonic={article.mnemonic} />
+        {article.legalBasis !== undefined && (
+          <Text variant="secondary" color="textSecondary">{`Grundlage: ${article.legalBasis}`}</Text>
+        )}
+        <SoundSection article={article} />
+        <LightSection article={article} />
+        <SimulatorSection article={article} />
+        <QuestionSection questions={questions} />
+      </Deferred>
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
+import { LIGHT_COLOURS } from '@/content/lightColours';
 import type { LightCharacteristic } from '@/content/schema';
 import { PlayIcon } from '@/questions/sound/components/PlayIcon';
 import { usePlayback } from '@/questions/sound/hooks/usePlayback';
@@ -26,12 +27,6 @@ const LAMP_SIZE = 56;
 /** A single period of a quick light would look like an isophase light. */
 const MIN_DIAGRAM_SECONDS = 8;
 const NIGHT_COLORS = COLORS_BY_SCHEME.dark;
-const LAMP_COLORS: Record<LightCharacteristic['colour'], string> = {
-  white: '#FFF8E0',
-  red: '#FF453A',
-  green: '#2BE07A',
-  yellow: '#FFC40D',
-};
 
 function LampGlow({ color }: { color: string }): ReactNode {
   const gradientId = useId();
@@ -85,7 +80,7 @@ export function LightCharacteristicRow({ characteristic }: { characteristic: Lig
         <View style={styles.lamp}>
           <View style={styles.unlitBulb} />
           <Animated.View testID="lamp-glow" style={[StyleSheet.absoluteFill, glowStyle]}>
-            <LampGlow color={LAMP_COLORS[colour]} />
+            <LampGlow color={LIGHT_COLOURS[colour].hex} />
           </Animated.View>
         </View>
         <View style={styles.diagram}>
@@ -94,7 +89,7 @@ export function LightCharacteristicRow({ characteristic }: { characteristic: Lig
               key={index}
               style={{
                 flexGrow: seconds,
-                backgroundColor: index % 2 === 0 ? LAMP_COLORS[colour] : NIGHT_COLORS.border,
+                backgroundColor: index % 2 === 0 ? LIGHT_COLOURS[colour].hex : NIGHT_COLORS.border,
               }}
             />
           ))}

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { MAX_BUNDLE_BYTES } from '@/content/schema';
+import { MAX_BUNDLE_BYTES } from '@/content/limits';
 import { createHttpBackend, type Backend } from '@/services/backend';
 import type { FeedbackMessage } from '@/services/backendContract';
 

@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { MAX_SCALE, MIN_SCALE } from '../../chart/camera';
 import type { ChartTools } from '../../hooks/useChartTools';
@@ -52,9 +53,10 @@ function getToolStatus({ placement, selectedAnnotation }: ChartTools): string | 
 function ToolStatus({ tools }: { tools: ChartTools }): ReactNode {
   const styles = useStyles();
   const status = getToolStatus(tools);
+  useAnnouncement(status);
   if (status === undefined) return null;
   return (
-    <View aria-live="polite" style={styles.status}>
+    <View style={styles.status}>
       <Text variant="secondaryStrong" color="onBrand" isTabular maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
         {status}
       </Text>

@@ -11,8 +11,8 @@ type PanelFooterProps = { secondary: ButtonAction & { icon?: IconName }; primary
 export function PanelFooter({ secondary, primary }: PanelFooterProps): ReactNode {
   return (
     <Row style={styles.footer}>
-      <Button {...secondary} variant="secondary" style={styles.secondary} />
-      <Button {...primary} style={styles.primary} />
+      <Button maxFontSizeMultiplier={1.3} {...secondary} variant="secondary" style={styles.secondary} />
+      <Button maxFontSizeMultiplier={1.3} {...primary} style={styles.primary} />
     </Row>
   );
 }

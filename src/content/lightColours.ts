@@ -1,4 +1,4 @@
-import type { Light } from '@/content/scenarioSchema';
+import type { Light } from './scenarioSchema';
 
 /** The colours of the lanterns. They are content, so they do not follow the theme. */
 export const LIGHT_COLOURS: Record<Light['colour'], { hex: string; name: string }> = {
