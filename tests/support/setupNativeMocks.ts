@@ -11,3 +11,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+// React Native's runtime defines these globals, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);
