@@ -24,6 +24,7 @@ type ButtonProps = ButtonAction & {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconName;
   isCompact?: boolean;
+  isRepeatable?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner and ignores taps. */
   isBusy?: boolean;
@@ -39,6 +40,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = false,
+  isRepeatable,
   isDisabled = false,
   isBusy = false,
   maxFontSizeMultiplier = 2,
@@ -52,6 +54,7 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       aria-busy={isBusy}
       style={[
         styles.button,

@@ -15,6 +15,8 @@ type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
+  /** False if a double tap must count once. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -23,11 +25,19 @@ type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
 
 /** The base of every control: role, label, pressed state and protection against double taps. */
-export function Touchable({ label, onPress, style, role = 'button', ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  label,
+  onPress,
+  style,
+  role = 'button',
+  isRepeatable = true,
+  ...props
+}: TouchableProps): ReactNode {
   const controlId = useId();
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
-    if (acceptTap({ controlId, timeMs: Date.now(), x: nativeEvent.pageX, y: nativeEvent.pageY })) onPress();
+    if (acceptTap({ controlId, isRepeatable, timeMs: Date.now(), x: nativeEvent.pageX, y: nativeEvent.pageY }))
+      onPress();
   }
 
   return (

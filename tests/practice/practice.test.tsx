@@ -145,6 +145,23 @@ describe('practice', () => {
     expect(getAnswerButton(getQuestion('B-1'), CORRECT_INDEX)).toBeEnabled();
   });
 
+  it('counts only the questions that the free quota allows', async () => {
+    await launchApp('/practice');
+
+    expect(screen.getByText('1 / 10')).toBeOnTheScreen();
+  });
+
+  it('shows the summary behind the paywall when the free quota ends the session', async () => {
+    const dailyLogs = { '2027-03-10': { answeredCount: 9, freeAnsweredCount: 9 } };
+    await launchApp('/practice?ids=B-1,B-2', createLearnerServices({ progress: { dailyLogs } }));
+    await answerQuestion('B-1', CORRECT_INDEX);
+    await pressButton('Weiter');
+
+    await pressButton('Schließen');
+
+    expect(screen.getByText('1 von 1 Antwort richtig')).toBeOnTheScreen();
+  });
+
   it('stores a bookmark', async () => {
     const services = await launchApp('/practice?ids=B-1');
 

@@ -154,6 +154,17 @@ describe('paywall', () => {
     expect(screen.getByText('Premium ist aktiv')).toBeVisible();
   });
 
+  it('shows a pending purchase when the paywall opens again', async () => {
+    await openPaywall({ billingFault: 'pending' });
+    await pressButton('Abonnieren');
+    await pressButton('Verstanden');
+
+    await pressButton(/^Ohne Limit lernen/);
+
+    expect(screen.queryByRole('button', { name: 'Abonnieren' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Verstanden' })).toBeVisible();
+  });
+
   it('restores a purchase', async () => {
     await openPaywall({ hasRestorablePurchase: true });
     await pressButton('Kauf wiederherstellen');

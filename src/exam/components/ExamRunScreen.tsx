@@ -63,6 +63,7 @@ function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
           <IconButton {...FOOTER_BUTTON} icon="grid" label="Übersicht" onPress={() => setOverlay('navigator')} />
           <Button
             label={isLastQuestion ? 'Fertig' : 'Weiter'}
+            isRepeatable={false}
             style={styles.next}
             onPress={() => (isLastQuestion ? setOverlay('submit') : showExamQuestion(currentIndex + 1))}
           />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { openPaywall } from '@/premium/openPaywall';
 import type { FinishedAttempt } from '@/progress/finishedAttempt';
 import type { ExamVariant } from '@/progress/passRule';
 import { TouchableCard } from '@/ui/Card';
@@ -25,7 +26,11 @@ export function SheetTile({ sheetNumber, variant, bestAttempt, isLocked }: Sheet
   return (
     <TouchableCard
       label={`Bogen ${sheetNumber}, ${result}${isLocked ? ', mit Premium' : ''}`}
-      onPress={() => router.navigate({ pathname: '/exam/sheet/[sheetNumber]', params: { sheetNumber, variant } })}
+      onPress={() =>
+        isLocked
+          ? openPaywall('sheet')
+          : router.navigate({ pathname: '/exam/sheet/[sheetNumber]', params: { sheetNumber, variant } })
+      }
       style={styles.tile}
     >
       <Row style={styles.top}>

@@ -54,7 +54,7 @@ export function useHomeDestinations(): HomeDestination[] {
       icon: 'search',
       title: 'Suche',
       subtitle: isSearchLocked ? 'Mit Premium' : 'Fragen und Wiki',
-      href: '/search',
+      href: isSearchLocked ? '/paywall?reason=search' : '/search',
       isLocked: isSearchLocked,
     },
   ];

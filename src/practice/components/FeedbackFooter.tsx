@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Question } from '@/content/schema';
 import { formatLevel } from '@/progress/components/LevelDot';
 import { openArticle, openSimulator } from '@/questions/questionLinks';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonAction } from '@/ui/Button';
+import { useIsNarrowLayout } from '@/ui/compactLayout';
+import type { IconName } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
@@ -34,6 +37,15 @@ function Verdict({ answer, isCorrect }: { answer: SessionAnswer; isCorrect: bool
   );
 }
 
+/** Shows only its icon in the narrow layout, so that the footer stays one row. */
+function LinkButton({ shortLabel, ...props }: ButtonAction & { icon: IconName; shortLabel?: string }): ReactNode {
+  return useIsNarrowLayout() ? (
+    <IconButton {...props} color="primary" background="primaryContainer" size={52} />
+  ) : (
+    <Button {...props} shortLabel={shortLabel} variant="secondary" />
+  );
+}
+
 export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps): ReactNode {
   const { scenarioId } = question;
   const scrollRef = useRef<ScrollView>(null);
@@ -51,13 +63,12 @@ export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps
         <Text variant="secondary">{question.explanation}</Text>
       </ScrollView>
       <Row style={styles.actions}>
-        <Button label="Wiki" icon="book-outline" variant="secondary" onPress={() => openArticle(question.wikiId)} />
+        <LinkButton label="Wiki" icon="book-outline" onPress={() => openArticle(question.wikiId)} />
         {scenarioId !== undefined && (
-          <Button
+          <LinkButton
             label="Lichter-Simulator"
             shortLabel="Lichter"
             icon="moon-outline"
-            variant="secondary"
             onPress={() => openSimulator(scenarioId, question.lightConfigId)}
           />
         )}

@@ -14,24 +14,30 @@ import { SummaryScreen } from './SummaryScreen';
 
 export function PracticeScreen(options: PracticeOptions): ReactNode {
   const { session, selectAnswer, showNextStep, restartSession } = usePracticeSession(options);
-  const isQuestionAllowed = isResourceAllowed(useAccess(), { kind: 'question' });
+  const access = useAccess();
   const step = getCurrentStep(session);
+  // The last free answer keeps its feedback. The lock applies to the step after it.
+  const isLocked = step !== undefined && !step.answer && !isResourceAllowed(access, { kind: 'question' });
 
   if (session.steps.length === 0) return <NotFoundScreen title="Diese Fragen gibt es nicht" />;
-  if (!step) return <SummaryScreen summary={summarizeSession(session)} onPractise={restartSession} />;
-  // The last free answer keeps its feedback. The lock applies to the step after it.
-  if (!step.answer && !isQuestionAllowed) {
+  if (isLocked && session.stepIndex === 0) {
     return (
       <Screen header={<ScreenHeader dismiss="close" />}>
         <LockedState kind="question" />
       </Screen>
     );
   }
+  if (!step || isLocked) {
+    return <SummaryScreen summary={summarizeSession(session)} isLocked={isLocked} onPractise={restartSession} />;
+  }
+
+  const answeredCount = session.stepIndex + (step.answer ? 1 : 0);
+  const allowedCount = access.isPremium ? Infinity : answeredCount + access.remainingFreeQuestions;
   return (
     <QuestionScreen
       step={step}
       stepIndex={session.stepIndex}
-      stepCount={session.steps.length}
+      stepCount={Math.min(session.steps.length, allowedCount)}
       onSelect={selectAnswer}
       onNext={showNextStep}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getQuestionNumber } from '@/content/content';
 import type { Question } from '@/content/schema';
 import { usePreferences } from '@/preferences/hooks/usePreferences';
+import { LockedNotice } from '@/premium/components/LockedState';
 import { getDailyLog } from '@/progress/dailyLog';
 import { useProgress } from '@/progress/hooks/useProgress';
 import { QuestionSolution } from '@/questions/components/QuestionSolution';
@@ -36,9 +37,14 @@ function DailyGoalCard(): ReactNode {
   );
 }
 
-type SummaryScreenProps = { summary: SessionSummary; onPractise: (questions: Question[]) => void };
+type SummaryScreenProps = {
+  summary: SessionSummary;
+  /** The free quota ended the session. After a purchase it continues. */
+  isLocked: boolean;
+  onPractise: (questions: Question[]) => void;
+};
 
-export function SummaryScreen({ summary, onPractise }: SummaryScreenProps): ReactNode {
+export function SummaryScreen({ summary, isLocked, onPractise }: SummaryScreenProps): ReactNode {
   const { answeredCount, correctCount, missedQuestions } = summary;
   const hasMistakes = missedQuestions.length > 0;
   return (
@@ -46,7 +52,7 @@ export function SummaryScreen({ summary, onPractise }: SummaryScreenProps): Reac
       header={<ScreenHeader dismiss="close" />}
       footer={
         <>
-          {hasMistakes && (
+          {hasMistakes && !isLocked && (
             <Button
               label={`${missedQuestions.length} Fehler üben`}
               variant="secondary"
@@ -63,6 +69,7 @@ export function SummaryScreen({ summary, onPractise }: SummaryScreenProps): Reac
         title={hasMistakes ? 'Runde geschafft' : 'Alles richtig'}
         subtitle={`${correctCount} von ${formatCount(answeredCount, 'Antwort', 'Antworten')} richtig`}
       />
+      {isLocked && <LockedNotice kind="question" />}
       <DailyGoalCard />
       {hasMistakes && <SectionTitle>Zum Nachlesen</SectionTitle>}
       {missedQuestions.map((question) => (

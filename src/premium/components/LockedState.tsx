@@ -1,9 +1,11 @@
-import { router, useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
 
 import { FREE_QUESTIONS_PER_DAY, FREE_SHEET_NUMBER, type Resource } from '../access';
+import { useAutomaticPaywall } from '../hooks/useAutomaticPaywall';
+import { openPaywall } from '../openPaywall';
 
 const LOCKED_TEXTS: Record<Resource['kind'], { title: string; message: string }> = {
   question: {
@@ -17,22 +19,9 @@ const LOCKED_TEXTS: Record<Resource['kind'], { title: string; message: string }>
   search: { title: 'Die Suche gehört zu Premium', message: 'Damit findest du jede Frage und jeden Artikel sofort.' },
 };
 
-export function openPaywall(reason: Resource['kind']): void {
-  router.navigate({ pathname: '/paywall', params: { reason } });
-}
-
 /** Takes the place of a locked resource and opens the paywall over it. After a purchase the resource renders. */
 export function LockedState({ kind }: { kind: Resource['kind'] }): ReactNode {
-  const isFocused = useIsFocused();
-  const hasOpenedPaywall = useRef(false);
-
-  // A screen can become locked while another one covers it. It opens the paywall once, when it is in front.
-  useEffect(() => {
-    if (!isFocused || hasOpenedPaywall.current) return;
-    hasOpenedPaywall.current = true;
-    openPaywall(kind);
-  }, [isFocused, kind]);
-
+  useAutomaticPaywall(kind);
   return (
     <EmptyState
       icon="lock-closed"
@@ -41,4 +30,10 @@ export function LockedState({ kind }: { kind: Resource['kind'] }): ReactNode {
       action={{ label: 'Premium ansehen', onPress: () => openPaywall(kind) }}
     />
   );
+}
+
+/** The same as a banner, for a screen that still has something to show. */
+export function LockedNotice({ kind }: { kind: Resource['kind'] }): ReactNode {
+  useAutomaticPaywall(kind);
+  return <Notice icon="sparkles" tone="highlight" {...LOCKED_TEXTS[kind]} onPress={() => openPaywall(kind)} />;
 }

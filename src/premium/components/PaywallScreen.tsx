@@ -9,6 +9,7 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { useAccess } from '../hooks/useAccess';
+import { useCachedEntitlement } from '../hooks/useEntitlement';
 import { useOffer } from '../hooks/useOffer';
 import { useStoreAction } from '../hooks/useStoreAction';
 import { OUTCOME_NOTICES } from '../outcomeNotices';
@@ -37,7 +38,9 @@ function PremiumConfirmation(): ReactNode {
 
 function PremiumOffer({ reason }: { reason?: string }): ReactNode {
   const { offer, retryOffer } = useOffer();
-  const { runningAction, outcome, startAction } = useStoreAction();
+  const { runningAction, outcome: actionOutcome, startAction } = useStoreAction();
+  const { isPending } = useCachedEntitlement();
+  const outcome = actionOutcome ?? (isPending ? 'pending' : undefined);
   const shownOutcome = outcome ?? (offer.status === 'unavailable' ? 'unavailable' : undefined);
   const scrollRef = useRef<ScrollView>(null);
 
