@@ -1,52 +1,44 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { GUESS_PROBABILITY, type LearnerProfile } from './learnerProfile';
+import { isNewState, type MemoryState } from './memoryState';
 
-import type { CardState } from '@/progress/cardBox';
+/** Probability of a correct answer to a known question. Below 1, because learners also misread. */
+export const KNOWN_PROBABILITY = 0.98;
 
-const GUESS_PROBABILITY = 0.25;
-/** Directly after an answer. Below 1, because learners also misread questions that they know. */
-export const PEAK_AFTER_CORRECT = 0.98;
-const PEAK_AFTER_MISTAKE = 0.85;
+/** A correct answer multiplies the odds of knowing the question by this factor. */
+const CORRECT_LIKELIHOOD_RATIO = KNOWN_PROBABILITY / GUESS_PROBABILITY;
+/** The smaller factor of the first correct answer after a mistake, which is usually the repeat in the same session. */
+const REPEAT_LIKELIHOOD_RATIO = 1.5;
+/** The share of `learningRate` that counts while the last answer is a mistake. */
+const UNCONFIRMED_SHARE = 0.5;
 
-/**
- * Days until half of the lead over guessing is lost, indexed by `correctStreak`. A streak after a mistake is worth
- * less, because it usually starts with the repeat in the same session.
- */
+/** Days until half of the lead over guessing is lost, indexed by `streak`. */
 const HALF_LIFE_DAYS = { neverMissed: [0, 9, 35, 85, 180, 360], missed: [4, 7, 16, 36, 80, 180] };
-const MAX_STREAK = HALF_LIFE_DAYS.missed.length - 1;
+/** Scales how far `knowledgeRate` extends the half-life of a question that was never missed. */
+const DURABLE_SHARE = 0.9;
 
-/** The part of a card that determines its forgetting curve. A new question has no streak and no mistake. */
-export type MemoryState = { streak: number; wasMissed: boolean };
-
-/** Where a mistake leads once the session has repeated the question. */
-export const RELEARNED_STATE: MemoryState = { streak: 1, wasMissed: true };
-
-export function getMemoryState({ correctStreak, wrongCount }: CardState): MemoryState {
-  return { streak: Math.min(correctStreak, MAX_STREAK), wasMissed: wrongCount > 0 };
+/** Bayes' rule in odds form. */
+function getPosterior(prior: number, likelihoodRatio: number): number {
+  return (prior * likelihoodRatio) / (prior * likelihoodRatio + 1 - prior);
 }
 
-export function isNewState({ streak, wasMissed }: MemoryState): boolean {
-  return streak === 0 && !wasMissed;
+/** Probability that the learner knew the question directly after its last answer. */
+function getKnowledgeProbability({ streak, wrongCount }: MemoryState, profile: LearnerProfile): number {
+  const { knowledgeRate, learningRate } = profile;
+  if (wrongCount === 0) return getPosterior(Math.max(knowledgeRate, learningRate), CORRECT_LIKELIHOOD_RATIO ** streak);
+  if (streak === 0) return (UNCONFIRMED_SHARE * learningRate) / wrongCount;
+  const streakRatio = REPEAT_LIKELIHOOD_RATIO * CORRECT_LIKELIHOOD_RATIO ** (streak - 1);
+  return getPosterior(learningRate, streakRatio / Math.sqrt(wrongCount));
 }
 
-export function getStateAfterCorrect({ streak, wasMissed }: MemoryState): MemoryState {
-  return { streak: Math.min(streak + 1, MAX_STREAK), wasMissed };
-}
-
-/** Days since the last answer. 0 for a new card, and if the device clock was set back. */
-export function getElapsedDays({ lastAnsweredAt }: CardState, now: Date): number {
-  if (lastAnsweredAt === null) return 0;
-  return Math.max(now.getTime() - Date.parse(lastAnsweredAt), 0) / millisecondsInDay;
+function getHalfLifeDays({ streak, wrongCount }: MemoryState, { knowledgeRate }: LearnerProfile): number {
+  if (wrongCount > 0) return HALF_LIFE_DAYS.missed[streak];
+  return HALF_LIFE_DAYS.neverMissed[streak] / (1 - DURABLE_SHARE * knowledgeRate);
 }
 
 /** Probability of a correct answer `elapsedDays` after the last one. It decays hyperbolically toward guessing. */
-export function getCorrectProbability(state: MemoryState, elapsedDays: number): number {
+export function getCorrectProbability(state: MemoryState, profile: LearnerProfile, elapsedDays: number): number {
   if (isNewState(state)) return GUESS_PROBABILITY;
-  const { streak, wasMissed } = state;
-  const halfLifeDays = (wasMissed ? HALF_LIFE_DAYS.missed : HALF_LIFE_DAYS.neverMissed)[streak];
-  const peak = streak === 0 ? PEAK_AFTER_MISTAKE : PEAK_AFTER_CORRECT;
-  return GUESS_PROBABILITY + ((peak - GUESS_PROBABILITY) * halfLifeDays) / (halfLifeDays + elapsedDays);
-}
-
-export function estimateCorrectProbability(card: CardState, now: Date): number {
-  return getCorrectProbability(getMemoryState(card), getElapsedDays(card, now));
+  const halfLifeDays = getHalfLifeDays(state, profile);
+  const recallProbability = (getKnowledgeProbability(state, profile) * halfLifeDays) / (halfLifeDays + elapsedDays);
+  return GUESS_PROBABILITY + (KNOWN_PROBABILITY - GUESS_PROBABILITY) * recallProbability;
 }

@@ -5,11 +5,15 @@ import type { ExamSheet, Question, Topic } from '@/content/schema';
 import { type Cards, getCard } from '@/progress/cardBox';
 import { EXAM_RULES, type ExamVariant } from '@/progress/passRule';
 
-import { estimateCorrectProbability, PEAK_AFTER_CORRECT } from './forgettingCurve';
+import { getCorrectProbability, KNOWN_PROBABILITY } from './forgettingCurve';
+import { estimateLearnerProfile } from './learnerProfile';
+import { getElapsedDays, getMemoryState } from './memoryState';
 import { getThresholdProbability } from './poissonBinomial';
 
 /** The pass probability at which a learner counts as ready. */
 export const TARGET_READINESS = 0.95;
+/** The pass probability from which the texts call passing likely. */
+export const LIKELY_READINESS = 0.75;
 
 export type ReadinessInput = { content: Content; cards: Cards; variant: ExamVariant; now: Date };
 
@@ -36,7 +40,13 @@ export function getSheetParts({ basicIds, specificIds }: ExamSheet, variant: Exa
 
 /** Evaluates each question once, although it appears on several sheets. */
 export function createProbabilityLookup({ cards, now }: Pick<ReadinessInput, 'cards' | 'now'>): ProbabilityLookup {
-  return memoize((questionId: string) => estimateCorrectProbability(getCard(cards, questionId), now));
+  const profile = estimateLearnerProfile(
+    Object.values(cards).map((card) => ({ state: getMemoryState(card), questionCount: 1 })),
+  );
+  return memoize((questionId: string) => {
+    const card = getCard(cards, questionId);
+    return getCorrectProbability(getMemoryState(card), profile, getElapsedDays(card, now));
+  });
 }
 
 export function getSheetPassProbability(parts: SheetPart[], getProbability: ProbabilityLookup): number {
@@ -74,14 +84,14 @@ export function estimateParts(input: ReadinessInput): PartEstimate[] {
   }));
 }
 
-/** The topic that raises readiness most if all its questions are answered correctly now. */
+/** The topic that raises readiness most once all its questions are known. */
 export function findMostValuableTopic(input: ReadinessInput): TopicPotential | undefined {
   const { content, variant } = input;
   const getProbability = createProbabilityLookup(input);
   const potentials = content.topics.map((topic) => ({
     topic,
     readinessIfMastered: getPassProbability(content.sheets, variant, (questionId) =>
-      content.questionsById.get(questionId)?.topicId === topic.id ? PEAK_AFTER_CORRECT : getProbability(questionId),
+      content.questionsById.get(questionId)?.topicId === topic.id ? KNOWN_PROBABILITY : getProbability(questionId),
     ),
   }));
   return maxBy(potentials, (potential) => potential.readinessIfMastered);

@@ -1,7 +1,7 @@
 import type { Question } from '@/content/schema';
-import { getCard } from '@/progress/cardBox';
+import { type CardState, getCard } from '@/progress/cardBox';
 
-import { getElapsedDays } from './forgettingCurve';
+import { getElapsedDays } from './memoryState';
 import { getThresholdGradient, getThresholdProbability } from './poissonBinomial';
 import {
   createProbabilityLookup,
@@ -11,8 +11,12 @@ import {
   type ReadinessInput,
 } from './readiness';
 
-/** A question answered more recently waits behind all others, which moves its repeat to another day. */
-const MIN_REPEAT_GAP_DAYS = 16 / 24;
+/** Days until a question is due again, indexed by `correctStreak`. The last entry applies to longer streaks. */
+const REPEAT_GAP_DAYS = [1, 2, 4, 7];
+/** Lets a morning session count as one day after an evening session. */
+const GAP_TOLERANCE_DAYS = 8 / 24;
+/** With an exponent of 1, the best sheets are repeated forever and the others never begun. */
+const SHEET_EXPONENT = 0.35;
 /** Scales the probabilities behind the weights, so a mistake still matters on a sheet that looks certain. */
 const SAFETY_FACTOR = 0.95;
 /** A question above this probability counts as having nothing to gain. */
@@ -20,7 +24,7 @@ const SUFFICIENT_PROBABILITY = 0.95;
 
 /**
  * By question id, how strongly the sheets' pass probabilities depend on that question: the derivative of the sum of
- * their square roots. Without the root, the best sheets are polished forever and the others never begun.
+ * these probabilities, each raised to SHEET_EXPONENT.
  */
 function getQuestionWeights(
   { content, variant }: ReadinessInput,
@@ -29,7 +33,7 @@ function getQuestionWeights(
   const weights = new Map<string, number>();
   for (const sheet of content.sheets) {
     const parts = getSheetParts(sheet, variant);
-    const sheetWeight = Math.sqrt(getSheetPassProbability(parts, getProbability));
+    const sheetWeight = getSheetPassProbability(parts, getProbability) ** SHEET_EXPONENT;
     for (const { questionIds, minCorrect } of parts) {
       const probabilities = questionIds.map(getProbability);
       const partWeight = sheetWeight / getThresholdProbability(probabilities, minCorrect);
@@ -41,23 +45,28 @@ function getQuestionWeights(
   return weights;
 }
 
+/** 0 if the question is new or due, 1 if it is not yet due, 2 if it was answered within the last day. */
+function getDelayRank(card: CardState, now: Date): number {
+  if (card.lastAnsweredAt === null) return 0;
+  const gapDays = getElapsedDays(card, now) + GAP_TOLERANCE_DAYS;
+  if (gapDays < 1) return 2;
+  return gapDays < REPEAT_GAP_DAYS[Math.min(card.correctStreak, REPEAT_GAP_DAYS.length - 1)] ? 1 : 0;
+}
+
 /** Orders `questions` by how much practising them now raises readiness. Ties keep their order. */
 export function sortByReadinessGain(questions: Question[], input: ReadinessInput): Question[] {
   const getProbability = createProbabilityLookup(input);
   const weights = getQuestionWeights(input, (questionId) => SAFETY_FACTOR * getProbability(questionId));
   return questions
     .map((question) => {
-      const card = getCard(input.cards, question.id);
-      const isRecent = card.lastAnsweredAt !== null && getElapsedDays(card, input.now) < MIN_REPEAT_GAP_DAYS;
+      const delayRank = getDelayRank(getCard(input.cards, question.id), input.now);
       const probability = getProbability(question.id);
       const gain = (weights.get(question.id) ?? 0) * Math.max(SUFFICIENT_PROBABILITY - probability, 0);
-      return { question, isRecent, gain, probability };
+      return { question, delayRank, gain, probability };
     })
     .sort(
       (first, second) =>
-        Number(first.isRecent) - Number(second.isRecent) ||
-        second.gain - first.gain ||
-        first.probability - second.probability,
+        first.delayRank - second.delayRank || second.gain - first.gain || first.probability - second.probability,
     )
     .map(({ question }) => question);
 }

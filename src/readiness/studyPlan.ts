@@ -5,17 +5,25 @@ import { range } from 'es-toolkit';
 import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/preferences/hooks/usePreferences';
 
 import { groupIntoCohorts, projectCorrectProbability } from './projection';
-import { getPassProbability, type ReadinessInput, TARGET_READINESS } from './readiness';
+import {
+  estimateReadiness,
+  getPassProbability,
+  LIKELY_READINESS,
+  type ReadinessInput,
+  TARGET_READINESS,
+} from './readiness';
 
 /** A later exam is planned as if it were this many days away. */
 const MAX_PLANNED_DAYS = 180;
 const GOAL_STEP = 5;
 
+/** What practice can achieve by the exam: TARGET_READINESS, only LIKELY_READINESS, or less. */
+type Outlook = 'ready' | 'likely' | 'atRisk';
+
 export type StudyPlan =
   | { kind: 'past' }
   | { kind: 'today' }
-  /** `isReachable` is false if even the highest daily goal falls short of the target. */
-  | { kind: 'upcoming'; dayCount: number; suggestedGoal: number; isReachable: boolean };
+  | { kind: 'upcoming'; dayCount: number; suggestedGoal: number; outlook: Outlook };
 
 type StudyPlanInput = ReadinessInput & {
   /** Local date as YYYY-MM-DD. */
@@ -43,17 +51,17 @@ export function createStudyPlan(input: StudyPlanInput): StudyPlan {
   if (dayCount === 0) return { kind: 'today' };
 
   const cohorts = groupIntoCohorts(input);
-  const goals = range(MIN_DAILY_GOAL, MAX_DAILY_GOAL + 1, GOAL_STEP);
-  const lowestGoal = findLowestGoal(goals, (dailyGoal) => {
+  const projectReadiness = (dailyGoal: number): number => {
     const schedule = { dayCount: Math.min(dayCount, MAX_PLANNED_DAYS), dailyGoal, answeredToday };
     const probability = projectCorrectProbability(cohorts, schedule);
     // With one probability for all questions, every sheet gives the same result.
-    return getPassProbability([content.sheets[0]], variant, () => probability) >= TARGET_READINESS;
-  });
-  return {
-    kind: 'upcoming',
-    dayCount,
-    suggestedGoal: lowestGoal ?? MAX_DAILY_GOAL,
-    isReachable: lowestGoal !== undefined,
+    return getPassProbability([content.sheets[0]], variant, () => probability);
   };
+  const goals = range(MIN_DAILY_GOAL, MAX_DAILY_GOAL + 1, GOAL_STEP);
+  const lowestGoal = findLowestGoal(goals, (dailyGoal) => projectReadiness(dailyGoal) >= TARGET_READINESS);
+  if (lowestGoal !== undefined) return { kind: 'upcoming', dayCount, suggestedGoal: lowestGoal, outlook: 'ready' };
+
+  // The present estimate counts too, so the advice never contradicts the headline shown beside it.
+  const isLikely = Math.max(projectReadiness(MAX_DAILY_GOAL), estimateReadiness(input)) >= LIKELY_READINESS;
+  return { kind: 'upcoming', dayCount, suggestedGoal: MAX_DAILY_GOAL, outlook: isLikely ? 'likely' : 'atRisk' };
 }

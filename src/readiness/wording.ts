@@ -1,7 +1,7 @@
 import { FREE_QUESTIONS_PER_DAY } from '@/premium/access';
 import { formatPercent } from '@/ui/format';
 
-import { TARGET_READINESS } from './readiness';
+import { LIKELY_READINESS, TARGET_READINESS } from './readiness';
 import type { StudyPlan } from './studyPlan';
 
 /** Rounds down, so the display never promises more than the estimate. */
@@ -12,8 +12,8 @@ export function formatReadiness(readiness: number): string {
 
 export function describeReadiness(readiness: number): string {
   if (readiness >= TARGET_READINESS) return 'Du bist seeklar';
-  if (readiness >= 0.75) return 'Land in Sicht';
-  if (readiness >= 0.25) return 'Du bist auf Kurs';
+  if (readiness >= LIKELY_READINESS) return 'Land in Sicht';
+  if (readiness >= 0.25) return 'Du kommst voran';
   return 'Du nimmst Fahrt auf';
 }
 
@@ -28,10 +28,15 @@ export type PlanAdvice = {
   action?: { kind: 'chooseDate' } | { kind: 'showPremium' } | { kind: 'setGoal'; dailyGoal: number };
 };
 
-function describeEffort({ isReachable, suggestedGoal }: Extract<StudyPlan, { kind: 'upcoming' }>): string {
-  return isReachable
-    ? `Mit etwa ${suggestedGoal} Fragen am Tag bist du rechtzeitig bereit.`
-    : `Das wird knapp, selbst mit ${suggestedGoal} Fragen am Tag. Jede Frage erhöht aber deine Chance.`;
+function describeEffort({ outlook, suggestedGoal }: Extract<StudyPlan, { kind: 'upcoming' }>): string {
+  switch (outlook) {
+    case 'ready':
+      return `Mit etwa ${suggestedGoal} Fragen am Tag bist du rechtzeitig bereit.`;
+    case 'likely':
+      return `Mit ${suggestedGoal} Fragen am Tag hast du gute Chancen, ganz sicher ist es aber nicht.`;
+    case 'atRisk':
+      return `Das wird knapp, selbst mit ${suggestedGoal} Fragen am Tag. Jede Frage, die du lernst, erhöht aber deine Chance.`;
+  }
 }
 
 export function getPlanAdvice(plan: StudyPlan, learner: { dailyGoal: number; isPremium: boolean }): PlanAdvice {
@@ -53,5 +58,5 @@ export function getPlanAdvice(plan: StudyPlan, learner: { dailyGoal: number; isP
   if (plan.suggestedGoal > learner.dailyGoal) {
     return { message: effort, action: { kind: 'setGoal', dailyGoal: plan.suggestedGoal } };
   }
-  return { message: plan.isReachable ? `Dein Tagesziel reicht. ${effort}` : effort };
+  return { message: plan.outlook === 'ready' ? `Dein Tagesziel reicht. ${effort}` : effort };
 }

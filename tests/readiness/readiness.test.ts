@@ -1,14 +1,24 @@
 import * as fc from 'fast-check';
 
 import { NEW_CARD, applyAnswerToCard } from '@/progress/cardBox';
-import { estimateCorrectProbability } from '@/readiness/forgettingCurve';
 import { getThresholdGradient, getThresholdProbability } from '@/readiness/poissonBinomial';
-import { estimateParts, estimateReadiness, findMostValuableTopic, getPassProbability } from '@/readiness/readiness';
+import {
+  createProbabilityLookup,
+  estimateParts,
+  estimateReadiness,
+  findMostValuableTopic,
+  getPassProbability,
+} from '@/readiness/readiness';
 
-import { content, createCard, createCards, createInput, getDate, NOW } from './support';
+import { content, createCard, createCardFromHistory, createCards, createInput, getDate, NOW } from './support';
 
 const PROPERTY_OPTIONS = { seed: 8 };
 const probabilitiesArbitrary = fc.array(fc.double({ min: 0.25, max: 1, noNaN: true }), { minLength: 7, maxLength: 7 });
+
+/** The probability of `card` for a learner whose other cards are `otherCards`. */
+function estimateCorrectProbability(card, now, otherCards = {}) {
+  return createProbabilityLookup({ cards: { ...otherCards, 'S-142': card }, now })('S-142');
+}
 
 /** Sums the probability of every passing pattern of correct and wrong answers. */
 function enumerateThresholdProbability(probabilities, minCorrect) {
@@ -25,20 +35,41 @@ describe('the probability of a correct answer', () => {
     expect(estimateCorrectProbability(NEW_CARD, NOW)).toBe(0.25);
   });
 
-  it('loses half its lead over guessing nine days after a first correct answer', () => {
-    expect(estimateCorrectProbability(createCard(1, 9), NOW)).toBeCloseTo(0.615, 2);
+  it.each([
+    ['a mistake', [false], 0.32],
+    ['five mistakes', [false, false, false, false, false], 0.26],
+    ['a correct repeat of a mistake', [false, true], 0.45],
+    ['a single correct answer', [true], 0.68],
+    ['three correct answers', [true, true, true], 0.95],
+  ])('after %s, with no other card answered, is as documented', (_description, history, expected) => {
+    expect(estimateCorrectProbability(createCardFromHistory(history), NOW)).toBeCloseTo(expected, 2);
+  });
+
+  it.each([
+    ['wrong', [false, false], 0.37],
+    ['correct', [true], 0.97],
+  ])('after a single correct answer depends on the other cards being %s', (_description, history, expected) => {
+    const otherCards = createCards(() => createCardFromHistory(history));
+
+    expect(estimateCorrectProbability(createCard(1, 0), NOW, otherCards)).toBeCloseTo(expected, 2);
+  });
+
+  it('loses half its lead over guessing 12 days after a single correct answer', () => {
+    expect(estimateCorrectProbability(createCard(1, 12), NOW)).toBeCloseTo(0.47, 2);
   });
 
   it('stays at its peak if the device clock was set back', () => {
-    expect(estimateCorrectProbability(createCard(1, -30), NOW)).toBe(0.98);
+    expect(estimateCorrectProbability(createCard(1, -30), NOW)).toBeCloseTo(0.68, 2);
   });
 
   it('is lower after a mistake than after a correct answer, for any history', () => {
+    const historyArbitrary = fc.array(fc.boolean(), { maxLength: 12 });
     fc.assert(
-      fc.property(fc.array(fc.boolean(), { maxLength: 12 }), fc.nat(1000), (history, elapsedDays) => {
-        const card = history.reduce((previous, isCorrect) => applyAnswerToCard(previous, isCorrect, NOW), NEW_CARD);
+      fc.property(historyArbitrary, historyArbitrary, fc.nat(1000), (history, otherHistory, elapsedDays) => {
+        const card = createCardFromHistory(history);
+        const otherCards = createCards(() => createCardFromHistory(otherHistory));
         const estimateAfter = (isCorrect) =>
-          estimateCorrectProbability(applyAnswerToCard(card, isCorrect, NOW), getDate(elapsedDays));
+          estimateCorrectProbability(applyAnswerToCard(card, isCorrect, NOW), getDate(elapsedDays), otherCards);
         expect(estimateAfter(false)).toBeLessThan(estimateAfter(true));
       }),
       PROPERTY_OPTIONS,

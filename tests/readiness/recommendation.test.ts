@@ -41,6 +41,15 @@ describe('the recommendation', () => {
     expect(getRecommendedIds({ cards, now: getDate(1) })[0]).toBe('S-142');
   });
 
+  it.each([
+    [3, 'S-100'],
+    [4, 'S-142'],
+  ])('%d days after a second correct answer starts with %s', (daysAgo, expectedId) => {
+    const cards = { ...secureCards, 'S-100': createCard(5, 7), 'S-142': { ...createCard(2, daysAgo), wrongCount: 3 } };
+
+    expect(getRecommendedIds({ cards })[0]).toBe(expectedId);
+  });
+
   it('puts all specific questions first in the variant without basic questions', () => {
     expect(getRecommendedIds({ variant: 'noBasic' }).findIndex((id) => id.startsWith('B-'))).toBe(213);
   });

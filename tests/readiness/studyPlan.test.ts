@@ -3,10 +3,11 @@ import * as fc from 'fast-check';
 import { formatDayKey } from '@/progress/dailyLog';
 import { getRecentAnswerCounts } from '@/readiness/activity';
 import { getMonthWeeks } from '@/readiness/calendar';
+import { estimateReadiness } from '@/readiness/readiness';
 import { createStudyPlan } from '@/readiness/studyPlan';
-import { formatReadiness, getPlanAdvice } from '@/readiness/wording';
+import { describeReadiness, formatReadiness, getPlanAdvice } from '@/readiness/wording';
 
-import { createCard, createCards, createInput, getDate, NOW } from './support';
+import { createCard, createCardFromHistory, createCards, createInput, getDate, NOW } from './support';
 
 function createPlan(daysToExam, overrides = {}) {
   return createStudyPlan(createInput({ examDate: formatDayKey(getDate(daysToExam)), answeredToday: 0, ...overrides }));
@@ -21,20 +22,20 @@ describe('the study plan', () => {
     expect(createPlan(0, { now: new Date('2027-03-10T23:59:00+01:00') })).toEqual({ kind: 'today' });
   });
 
-  it('suggests 50 questions a day to a beginner with 30 days across the clock change', () => {
-    expect(createPlan(30)).toEqual({ kind: 'upcoming', dayCount: 30, suggestedGoal: 50, isReachable: true });
+  it('suggests 70 questions a day to a beginner with 30 days across the clock change', () => {
+    expect(createPlan(30)).toEqual({ kind: 'upcoming', dayCount: 30, suggestedGoal: 70, outlook: 'ready' });
   });
 
   it('raises the goal after nine missed days', () => {
-    expect(createPlan(30, { now: getDate(9) }).suggestedGoal).toBe(65);
+    expect(createPlan(30, { now: getDate(9) }).suggestedGoal).toBe(85);
   });
 
   it('suggests less without basic questions', () => {
-    expect(createPlan(30, { variant: 'noBasic' }).suggestedGoal).toBe(40);
+    expect(createPlan(30, { variant: 'noBasic' }).suggestedGoal).toBe(50);
   });
 
   it('reports that a beginner cannot be ready in three days', () => {
-    expect(createPlan(3)).toMatchObject({ suggestedGoal: 100, isReachable: false });
+    expect(createPlan(3)).toMatchObject({ suggestedGoal: 100, outlook: 'atRisk' });
   });
 
   it('suggests the lowest goal to a learner who is ready', () => {
@@ -42,18 +43,42 @@ describe('the study plan', () => {
   });
 
   it('does not plan with answers that today has already used', () => {
-    const cards = createCards(() => createCard(2, 5));
+    const cards = createCards(() => createCard(1, 6));
 
-    expect(createPlan(1, { cards, answeredToday: 100 }).isReachable).toBe(false);
+    expect([0, 100].map((answeredToday) => createPlan(1, { cards, answeredToday }).outlook)).toEqual([
+      'ready',
+      'likely',
+    ]);
+  });
+
+  it('does not promise readiness in a week to a learner who misses everything', () => {
+    const cards = createCards(() => createCardFromHistory([false, false, false, false, false]));
+
+    expect(createPlan(7, { cards }).outlook).toBe('atRisk');
+  });
+
+  it('is never at risk beside the headline "Land in Sicht"', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 1, max: 5 }),
+        fc.nat(150),
+        fc.nat(100),
+        fc.integer({ min: 1, max: 3 }),
+        (streak, daysAgo, answeredToday, daysToExam) => {
+          const cards = createCards(() => createCard(streak, daysAgo));
+          fc.pre(describeReadiness(estimateReadiness(createInput({ cards }))) === 'Land in Sicht');
+          expect(createPlan(daysToExam, { cards, answeredToday }).outlook).not.toBe('atRisk');
+        },
+      ),
+      { seed: 8, numRuns: 30 },
+    );
   });
 
   it('is reachable for any date from three weeks on, whatever was learned before', () => {
     const daysArbitrary = fc.integer({ min: 21, max: 1000 });
     fc.assert(
       fc.property(daysArbitrary, fc.nat(6), fc.nat(400), (daysToExam, streak, daysAgo) => {
-        expect(createPlan(daysToExam, { cards: createCards(() => createCard(streak, daysAgo)) }).isReachable).toBe(
-          true,
-        );
+        expect(createPlan(daysToExam, { cards: createCards(() => createCard(streak, daysAgo)) }).outlook).toBe('ready');
       }),
       { seed: 8, numRuns: 50 },
     );
@@ -67,13 +92,13 @@ describe('the advice', () => {
     [35, 20, true, { kind: 'setGoal', dailyGoal: 35 }],
     [20, 20, true, undefined],
   ])('for suggestion %d, goal %d and premium %s offers %j', (suggestedGoal, dailyGoal, isPremium, expected) => {
-    const plan = { kind: 'upcoming', dayCount: 20, suggestedGoal, isReachable: true };
+    const plan = { kind: 'upcoming', dayCount: 20, suggestedGoal, outlook: 'ready' };
 
     expect(getPlanAdvice(plan, { dailyGoal, isPremium }).action).toEqual(expected);
   });
 
   it('does not call the highest goal sufficient when the target is out of reach', () => {
-    const plan = { kind: 'upcoming', dayCount: 2, suggestedGoal: 100, isReachable: false };
+    const plan = { kind: 'upcoming', dayCount: 2, suggestedGoal: 100, outlook: 'atRisk' };
 
     expect(getPlanAdvice(plan, { dailyGoal: 100, isPremium: true }).message).toMatch(/^Das wird knapp/);
   });
