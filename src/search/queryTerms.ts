@@ -1,6 +1,7 @@
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 /** Shorter terms occur inside too many words, so they match only at the start of one. */
 const MIN_INFIX_LENGTH = 3;
+const WORD_BOOSTS = { whole: 8, prefix: 3, infix: 1 };
 
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
@@ -28,6 +29,14 @@ export function createTermPattern(term: string): RegExp {
     .replace(/[aou]e?|ss?/g, (spelling) => SPELLING_PATTERNS[spelling]);
   const isWordStartOnly = term.length < MIN_INFIX_LENGTH || /^\d/.test(term);
   return new RegExp(isWordStartOnly ? `^${source}` : source, 'i');
+}
+
+/** The weight of a match of `pattern` in `word`, or 0 without a match. */
+export function getWordBoost(word: string, pattern: RegExp): number {
+  const match = pattern.exec(word);
+  if (!match) return 0;
+  if (match.index > 0) return WORD_BOOSTS.infix;
+  return match[0] === word ? WORD_BOOSTS.whole : WORD_BOOSTS.prefix;
 }
 
 /** The number in a query such as "142", "S-142", "Frage 142" or "Nr. 142". */

@@ -10,6 +10,8 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'search-figures');
   await page.getByRole('searchbox').fill('anker');
   await captureScreen(page, 'search-results');
+  await page.getByRole('searchbox').fill('Seenot');
+  await captureScreen(page, 'search-passages');
   await page.getByRole('searchbox').fill('Zebrastreifen');
   await captureScreen(page, 'search-no-results');
 });

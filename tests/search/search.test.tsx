@@ -21,6 +21,11 @@ describe('search', () => {
     expect(screen.getAllByTestId('search-match')[0]).toHaveTextContent('Beaufort');
   });
 
+  it('shows the matching passage of an article body', async () => {
+    await searchFor('mayday');
+    expect(screen.getByRole('button', { name: /^Notsignale, Das Wort MAYDAY, dreimal/ })).toBeOnTheScreen();
+  });
+
   it('opens the review of an answered question', async () => {
     await searchFor('Frage 142', { 'S-142': createCard({ level: 1 }) });
     await pressButton(/^Frage 142, Stufe 1/);

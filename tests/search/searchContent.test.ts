@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { loadBundledContent } from '@/content/bundledContent';
+import { findBestPassage } from '@/search/articlePassages';
 import { segmentText, splitWords } from '@/search/queryTerms';
 import { searchContent } from '@/search/searchContent';
 
@@ -15,15 +16,24 @@ const QUESTION_TEXTS = {
 
 const content = {
   questions: [
-    ...Object.entries(QUESTION_TEXTS).map(([id, text]) => ({ id, text, answers: ['Geheim'] })),
+    ...Object.entries(QUESTION_TEXTS).map(([id, text]) => ({ id, text, answers: ['Geheim'], explanation: 'Geheim' })),
     { id: 'S-200', text: 'Was siehst du?', imageDescription: 'Zwei Kegel.', answers: [] },
   ],
-  wikiArticles: [{ id: 'tides', title: 'Gezeiten', summary: 'Ebbe und Flut' }],
+  wikiArticles: [
+    {
+      id: 'tides',
+      title: 'Gezeiten',
+      summary: 'Ebbe und Flut',
+      mnemonic: 'Zwölftel zählen.',
+      bodyMarkdown:
+        '## Ursache\n\nBei Vollmond steigt es höher. Der **Mond** zieht, z. B. am Meer.\n\n![Skizze](tides)\n\n- Kentern des Stroms',
+    },
+  ],
 };
 
 function findIds(query, source = content) {
-  const { questions, articles } = searchContent(source, query);
-  return [...questions, ...articles].map((record) => record.id);
+  const { questions, articles, bodyMatches } = searchContent(source, query);
+  return [...questions, ...articles, ...bodyMatches].map((record) => record.id);
 }
 
 function markMatches(text, query) {
@@ -55,6 +65,9 @@ describe('searchContent', () => {
     ['kegel', 'S-200'],
     ['gezeit', 'tides'],
     ['ebbe', 'tides'],
+    ['vollmond', 'tides'],
+    ['zwoelftel', 'tides'],
+    ['ebbe am meer', 'tides'],
   ])('finds for "%s" only %s', (query, expectedId) => {
     expect(findIds(query)).toEqual([expectedId]);
   });
@@ -74,7 +87,20 @@ describe('searchContent', () => {
     expect(findIds('licht zebra')).toEqual([]);
   });
 
-  it('does not search answers', () => {
+  it('separates a body match from a summary match', () => {
+    expect(searchContent(content, 'ebbe')).toMatchObject({ articles: [{ id: 'tides' }], bodyMatches: [] });
+    expect(searchContent(content, 'mond')).toMatchObject({ articles: [], bodyMatches: [{ id: 'tides' }] });
+  });
+
+  it('does not search bodies for a query of two letters', () => {
+    expect(findIds('mo')).toEqual([]);
+  });
+
+  it('does not search the image markup of a body', () => {
+    expect(findIds('skizze')).toEqual([]);
+  });
+
+  it('does not search answers or explanations', () => {
     expect(findIds('geheim')).toEqual([]);
   });
 
@@ -99,6 +125,19 @@ describe('searchContent on the bundled content', () => {
     },
   );
 
+  it.each([
+    ['Seenot', 'distress-signals'],
+    ['Mayday', 'distress-signals'],
+    ['Rettungswesten', 'emergencies'],
+    ['Schwimmweste', 'emergencies'],
+    ['Alkohol', 'skipper'],
+    ['Mann über Bord', 'emergencies'],
+    ['Mensch über Bord', 'emergencies'],
+    ['Jetski', 'water-sports-zones'],
+  ])('finds for "%s" the article %s', (query, expectedId) => {
+    expect(findIds(query, bundle)).toContain(expectedId);
+  });
+
   it('finds every question by its full text', () => {
     expect(bundle.questions.filter(({ id, text }) => !findIds(text, bundle).includes(id))).toEqual([]);
   });
@@ -112,6 +151,18 @@ describe('searchContent on the bundled content', () => {
       }),
       { seed: 1, numRuns: 300 },
     );
+  });
+});
+
+describe('findBestPassage', () => {
+  it.each([
+    ['mond', 'Der Mond zieht, z. B. am Meer.'],
+    ['vollmond', 'Bei Vollmond steigt es höher.'],
+    ['ursache', 'Ursache'],
+    ['strom', 'Kentern des Stroms'],
+    ['zwölftel', 'Zwölftel zählen.'],
+  ])('gives for "%s" the passage "%s"', (query, expected) => {
+    expect(findBestPassage(content.wikiArticles[0], searchContent(content, query).patterns)).toBe(expected);
   });
 });
 

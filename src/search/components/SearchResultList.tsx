@@ -19,9 +19,9 @@ export function SearchResultList({ query, onSelectQuery }: SearchResultListProps
   const content = useContent();
   const { cards } = useProgress();
   const insets = useSafeAreaInsets();
-  const { questions, articles, patterns } = searchContent(content, query);
+  const { questions, articles, bodyMatches, patterns } = searchContent(content, query);
 
-  if (questions.length + articles.length === 0) {
+  if (questions.length + articles.length + bodyMatches.length === 0) {
     return (
       <SearchPrompt
         icon="telescope"
@@ -38,18 +38,24 @@ export function SearchResultList({ query, onSelectQuery }: SearchResultListProps
     title: formatCount(questions.length, 'Frage', 'Fragen'),
     data: questions,
   };
+  const bodyMatchSection = {
+    key: 'bodyMatches',
+    title: `Im Text von ${formatCount(bodyMatches.length, 'Artikel', 'Artikeln')}`,
+    data: bodyMatches,
+  };
   const isNumberQuery = parseQuestionNumber(query) !== undefined;
+  const leadingSections = isNumberQuery ? [questionSection, articleSection] : [articleSection, questionSection];
   return (
     <GroupedList<Question | WikiArticle>
       // A new query starts at the top.
       key={query}
-      sections={isNumberQuery ? [questionSection, articleSection] : [articleSection, questionSection]}
+      sections={[...leadingSections, bodyMatchSection]}
       bottomInset={insets.bottom}
       renderRow={(record) =>
         isQuestion(record) ? (
           <QuestionResultRow question={record} level={getCard(cards, record.id).level} patterns={patterns} />
         ) : (
-          <ArticleResultRow article={record} patterns={patterns} />
+          <ArticleResultRow article={record} patterns={patterns} isBodyMatch={bodyMatches.includes(record)} />
         )
       }
     />

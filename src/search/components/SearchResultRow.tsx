@@ -4,17 +4,22 @@ import { useContent } from '@/content/hooks/useContent';
 import type { Question, WikiArticle } from '@/content/schema';
 import { QuestionRow } from '@/questions/components/QuestionRow';
 import { openArticle } from '@/questions/questionLinks';
+import { useIsCompactLayout } from '@/ui/compactLayout';
+import { hyphenateCompounds } from '@/ui/hyphenation';
 import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
 import { ThumbnailRow } from '@/ui/ThumbnailRow';
 import { fontFamily } from '@/ui/tokens';
 
+import { findBestPassage } from '../articlePassages';
 import { segmentText, type TextSegment } from '../queryTerms';
 
 type HighlightedTextProps = Pick<ComponentProps<typeof Text>, 'variant' | 'color'> & { segments: TextSegment[] };
 
 function HighlightedText({ segments, ...textProps }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
+  // Text hyphenates only a single string.
+  const isCompact = useIsCompactLayout();
   return (
     <Text {...textProps}>
       {segments.map(({ text, isMatch }, index) =>
@@ -22,6 +27,8 @@ function HighlightedText({ segments, ...textProps }: HighlightedTextProps): Reac
           <Text {...textProps} key={index} testID="search-match" style={styles.match}>
             {text}
           </Text>
+        ) : isCompact ? (
+          hyphenateCompounds(text)
         ) : (
           text
         ),
@@ -30,13 +37,17 @@ function HighlightedText({ segments, ...textProps }: HighlightedTextProps): Reac
   );
 }
 
-export function ArticleResultRow({ article, patterns }: { article: WikiArticle; patterns: RegExp[] }): ReactNode {
+type ArticleResultRowProps = { article: WikiArticle; patterns: RegExp[]; isBodyMatch: boolean };
+
+/** A body match shows the matching passage in place of the summary. */
+export function ArticleResultRow({ article, patterns, isBodyMatch }: ArticleResultRowProps): ReactNode {
   const { images } = useContent();
   const { id, title, summary, imageRefs } = article;
+  const detail = isBodyMatch ? findBestPassage(article, patterns) : summary;
   return (
-    <ThumbnailRow label={`${title}, ${summary}`} svg={images[imageRefs[0]]} onPress={() => openArticle(id)}>
+    <ThumbnailRow label={`${title}, ${detail}`} svg={images[imageRefs[0]]} onPress={() => openArticle(id)}>
       <HighlightedText variant="bodyStrong" segments={segmentText(title, patterns)} />
-      <HighlightedText variant="secondary" color="textSecondary" segments={segmentText(summary, patterns)} />
+      <HighlightedText variant="secondary" color="textSecondary" segments={segmentText(detail, patterns)} />
     </ThumbnailRow>
   );
 }

@@ -1,6 +1,7 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useContent } from '@/content/hooks/useContent';
 import { isResourceAllowed } from '@/premium/access';
 import { LockedState } from '@/premium/components/LockedState';
 import { useAccess } from '@/premium/hooks/useAccess';
@@ -11,6 +12,7 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { spacing } from '@/ui/tokens';
 
+import { prepareSearchIndex } from '../searchContent';
 import { SearchField } from './SearchField';
 import { SearchPrompt } from './SearchPrompt';
 import { SearchResultList } from './SearchResultList';
@@ -20,6 +22,14 @@ export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState('');
   // The field shows each keystroke before the results render.
   const deferredQuery = useDeferredValue(query.trim());
+
+  const content = useContent();
+  // Builds the index after the first frame, so that it delays neither the screen nor the first keystroke.
+  useEffect(() => {
+    if (!isAllowed) return;
+    const callbackId = requestIdleCallback(() => prepareSearchIndex(content));
+    return () => cancelIdleCallback(callbackId);
+  }, [content, isAllowed]);
 
   if (!isAllowed) {
     return (
