@@ -41,4 +41,4 @@
     - Für einen Ankerlieger unter 50 m Länge.
     - Für einen Grundsitzer ab 100 m Länge.
     - Für einen Trawler ab 50 m Länge.
-  explanation: Zwei weiße Rundumlichter zeigen einen großen Ankerlieger. Ab 100 m Länge muss er zusätzlich sein Deck beleuchten. Ein Grundsitzer hätte außerdem zwei rote Lichter.
+  explanation: Zwei weiße Rundumlichter zeigen einen großen Ankerlieger, der ab 100 m Länge zusätzlich sein Deck beleuchten muss. Ein Grundsitzer hätte außerdem zwei rote Lichter.

@@ -5,7 +5,7 @@
     - Die Kette ruckt nicht, die Ankerpeilung wandert aus.
     - Die Kette ruckt leicht, der Kompasskurs bleibt gleich.
     - Die Kette ruckt leicht, das Boot schwojt nicht mehr.
-  explanation: Ein schleifender Anker ruckt, das fühlst du mit der Hand an Kette oder Leine. Bleibt es ruhig und steht auch die Ankerpeilung, hält er. Schwojen ist dagegen normal.
+  explanation: Ein schleifender Anker ruckt, das fühlst du mit der Hand an Kette oder Leine. Bleibt es ruhig und steht auch die Ankerpeilung, hält er, selbst wenn das Boot schwojt.
 
 - number: 171
   text: Du suchst auf einer Seeschifffahrtsstraße einen Ankerplatz. Welche Aufzählung nennt nur verbotene Stellen?

@@ -23,7 +23,7 @@
     - Rettungsschlaufe, Treibanker am Heck, Bergenetz, Badeleiter.
     - Rettungsschlaufe, Talje am Großbaum, Ankerkette, Badeleiter.
     - Markierungsboje, Talje am Großbaum, Bergenetz, Treibanker.
-  explanation: Die Leine hält die Person am Boot. Hinauf kommt sie über die Badeleiter oder mit Rettungsschlaufe, Bergenetz und einer Talje am Großbaum. Boje, Treibanker und Kette heben niemanden.
+  explanation: Die Leine hält die Person am Boot, und hinauf kommt sie über die Badeleiter oder mit Rettungsschlaufe, Bergenetz und einer Talje am Großbaum. Boje, Treibanker und Kette heben niemanden.
 
 - number: 277
   text: Euer Boot ist gekentert und treibt kieloben, das Ufer ist in Sicht. Was tut ihr?

@@ -23,7 +23,7 @@
     - Westen griffbereit legen, Rettungsmittel bereithalten, wenn nötig einen Schutzhafen anlaufen.
     - Westen anlegen, Seenotsignale vorbereiten und auf jeden Fall den Kurs halten.
     - Westen griffbereit legen und Radar, Ruder und Funk mit je einer Person besetzen.
-  explanation: Vor schwerem Wetter machst du das Boot dicht und sicherst alles Lose. Rettungswesten werden angelegt, nicht nur bereitgelegt. Wenn nötig und möglich, läufst du einen Schutzhafen an.
+  explanation: Vor schwerem Wetter machst du das Boot dicht, sicherst alles Lose und läufst, wenn nötig und möglich, einen Schutzhafen an. Rettungswesten werden angelegt, nicht nur bereitgelegt.
 
 - number: 278
   text: Bei grober See muss jemand aufs Vordeck. Was verhindert, dass er über Bord geht?

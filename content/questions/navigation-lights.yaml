@@ -14,4 +14,4 @@
     - Seinen Kurs und seine Geschwindigkeit.
     - Seine Position und seine Fahrtrichtung.
     - Seine Lage und seine Entfernung.
-  explanation: Topp-, Seiten- und Hecklicht scheinen nur in feste Sektoren. So erkennst du, wie ein Fahrzeug zu dir liegt und wohin es fährt. Genaue Werte für Kurs, Fahrt oder Position liefern sie nicht.
+  explanation: Topp-, Seiten- und Hecklicht scheinen nur in feste Sektoren und verraten so, wie ein Fahrzeug zu dir liegt und wohin es fährt. Genaue Werte für Kurs, Fahrt oder Position liefern sie nicht.

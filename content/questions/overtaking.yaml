@@ -5,7 +5,7 @@
     - Aus dem Sektor seines Topplichts, bis 22,5° achterlicher als querab.
     - Aus dem Sektor eines Seitenlichts, bis 112,5° von recht voraus.
     - Aus jeder Richtung achterlicher als querab, egal welches Licht ich sehe.
-  explanation: Überholer ist, wer sich aus dem Sektor des Hecklichts nähert. Dieser beginnt 22,5° hinter querab. Sich nur dort zu befinden genügt nicht, der Abstand muss kleiner werden.
+  explanation: Überholer ist, wer sich aus dem Sektor des Hecklichts nähert, der 22,5° hinter querab beginnt. Sich nur dort zu befinden genügt nicht, der Abstand muss kleiner werden.
 
 - number: 137
   text: Du holst auf offener See unter Segeln ein langsames Motorboot von achtern ein. Was gilt?

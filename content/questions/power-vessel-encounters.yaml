@@ -5,7 +5,7 @@
     - Wir drehen beide nach Backbord.
     - Nur das Boot in Luv dreht ab.
     - Nur das kleinere Boot dreht zur Seite.
-  explanation: Auf Gegenkurs weichen beide Motorboote aus, jedes nach Steuerbord. So passieren sie einander Backbord an Backbord. Luv und Lee zählen nur unter Seglern.
+  explanation: Auf Gegenkurs drehen beide Motorboote nach Steuerbord und passieren einander Backbord an Backbord. Luv und Lee zählen nur unter Seglern.
 
 - number: 15
   text: Du fährst auf freier See unter Motor. Von Steuerbord kreuzt ein anderes Motorboot deinen Kurs, die Peilung steht. Wer weicht aus?

@@ -23,4 +23,4 @@
     - Nachts darfst du nicht fahren, tagsüber dagegen bei jeder Sicht.
     - Nachts und bei verminderter Sicht darfst du mit einem Signalhorn fahren.
     - Nachts darfst du fahren, solange du eine Taschenlampe bereithältst.
-  explanation: Ohne Lichter wird ein kleines Boot übersehen. Das Fahrverbot gilt daher immer, wenn Lichter Pflicht sind, also auch tagsüber bei verminderter Sicht. Einzige Ausnahme ist ein Notstand.
+  explanation: Ohne Lichter wird ein kleines Boot übersehen. Außer im Notstand gilt das Fahrverbot daher immer, wenn Lichter Pflicht sind, also auch tagsüber bei verminderter Sicht.

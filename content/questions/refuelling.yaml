@@ -5,7 +5,7 @@
     - Motor im Leerlauf, keine Flamme, keine Schalter betätigen, Überlaufen vorbeugen.
     - Motor aus, keine Flamme, beim Füllen den Lüfter einschalten, Überlaufen vorbeugen.
     - Motor aus, keine Flamme, keine Schalter betätigen, Tank randvoll machen.
-  explanation: 'Kraftstoffdämpfe zünden schon durch einen Funken. Darum: Motor aus, kein offenes Feuer, Finger weg von elektrischen Schaltern. Sorge auch dafür, dass nichts überläuft.'
+  explanation: Kraftstoffdämpfe zünden schon durch einen Funken, also Motor aus, kein offenes Feuer und Finger weg von elektrischen Schaltern. Sorge auch dafür, dass nichts überläuft.
 
 - number: 60
   text: Dein Boot bleibt drei Wochen unbeaufsichtigt im Hafen. Was erledigst du, bevor du gehst?

@@ -50,7 +50,7 @@
     - Fahrt durchs Wasser, keine Behinderung; ich wähle die Seite frei.
     - Fahrt durchs Wasser, Behinderung rechts; ich fahre links vorbei.
     - Keine Fahrt durchs Wasser, keine Behinderung; ich fahre rechts vorbei.
-  explanation: 'Grün über Grün auf beiden Seiten heißt: Der manövrierbehinderte Bagger behindert die Schifffahrt nicht. Du bleibst in Fahrtrichtung rechts. Die Seitenlichter zeigen Fahrt durchs Wasser.'
+  explanation: Zeigt der manövrierbehinderte Bagger auf beiden Seiten Grün über Grün, behindert er die Schifffahrt nicht, und du passierst ihn in Fahrtrichtung rechts. Die Seitenlichter zeigen Fahrt durchs Wasser.
 
 - number: 150
   text: Ein Bagger zeigt diese Lichter. Was erkennst du, und wo passierst du ihn?

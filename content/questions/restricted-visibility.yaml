@@ -23,7 +23,7 @@
     - An Ort und Stelle ankern, sonst dem Kielwasser eines Schiffes folgen.
     - In der Mitte des Fahrwassers bleiben und dabei laufend die Tiefe loten.
     - Ganz rechts im Fahrwasser bleiben und bis zum nächsten Hafen fahren.
-  explanation: Ohne Ortung bemerkst du große Schiffe zu spät. Im flachen Wasser neben dem Fahrwasser erreichen sie dich nicht. Nur wenn du nicht hinauskommst, hältst du dich äußerst rechts.
+  explanation: Ohne Ortung bemerkst du große Schiffe zu spät, deshalb ankerst du im flachen Wasser neben dem Fahrwasser, wo sie dich nicht erreichen. Nur wenn du nicht hinauskommst, hältst du dich äußerst rechts.
 
 - number: 274
   text: Du erfüllst im Nebel alle Pflichten der KVR und nutzt deine Navigationsgeräte sorgfältig. Was gebietet die seemännische Sorgfalt noch?

@@ -5,7 +5,7 @@
     - Nichts, denn ihr tragt die Verantwortung zu gleichen Teilen.
     - Nichts, denn Schiffsführer ist immer, wer gerade steuert.
     - Wer den Führerschein am längsten hat, muss übernehmen.
-  explanation: Auf jedem Boot trägt genau eine Person die Verantwortung. Steht sie nicht fest, wird sie vor der Fahrt bestimmt. Ein Führerschein allein macht niemanden zum Schiffsführer.
+  explanation: Auf jedem Boot trägt genau eine Person die Verantwortung, und ein Führerschein allein macht niemanden dazu. Steht der Schiffsführer nicht fest, wird er vor der Fahrt bestimmt.
 
 - number: 2
   text: Wer durch Krankheit, Alkohol oder Drogen nicht sicher fahren kann, darf kein Boot führen. Ab welchem Blutalkoholwert gilt das Verbot auch ohne Ausfallerscheinungen?

@@ -23,7 +23,7 @@
     - In spitzem Winkel, danach dicht an der Trennzone entlang.
     - Im rechten Winkel, danach mit viel Abstand zur Trennzone.
     - Im rechten Winkel, danach dicht an der Trennzone entlang.
-  explanation: Normalerweise läufst du an den Enden ein und aus, seitlich nur in kleinem Winkel. So fügst du dich in die Verkehrsrichtung ein. Abstand zur Trennzone hält dich vom Gegenverkehr fern.
+  explanation: Um dich in die Verkehrsrichtung einzufügen, läufst du normalerweise an den Enden ein und aus, seitlich nur in kleinem Winkel. Abstand zur Trennzone hält dich vom Gegenverkehr fern.
 
 - number: 143
   text: Du kannst das Queren eines Verkehrstrennungsgebiets nicht vermeiden. Der Strom versetzt dich seitlich. Was soll im rechten Winkel zur Verkehrsrichtung liegen?

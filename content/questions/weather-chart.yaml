@@ -5,7 +5,7 @@
     - Südostwind mit 3 Bft, keine Wolken.
     - Nordwestwind mit 2 Bft, keine Wolken.
     - Nordwestwind mit 3 Bft, ganz bedeckt.
-  explanation: 'Der Schaft zeigt, woher der Wind kommt: aus Nordwest. Eine lange Fieder zählt 2 Bft, eine kurze 1 Bft, zusammen 3. Der leere Kreis bedeutet wolkenlos.'
+  explanation: Der Schaft zeigt nach Nordwest, woher der Wind kommt, und der leere Kreis bedeutet wolkenlos. Eine lange Fieder zählt 2 Bft, eine kurze 1 Bft, zusammen 3.
 
 - number: 265
   text: Wie deutest du diesen Ausschnitt einer Wetterkarte?
@@ -14,7 +14,7 @@
     - Hoch auf der Südhalbkugel, Isobaren in hPa.
     - Tief auf der Nordhalbkugel, Isobaren in hPa.
     - Hoch mit Zugrichtung Nordwest, Isobaren in hPa.
-  explanation: Das H und der zum Kern steigende Druck (Isobaren in hPa) kennzeichnen ein Hoch. Die Meridiane laufen nach oben zusammen, wie auf der Nordhalbkugel. Eine Zugrichtung ist nicht eingezeichnet.
+  explanation: Das H und der zum Kern steigende Druck (Isobaren in hPa) kennzeichnen ein Hoch; eine Zugrichtung ist nicht eingezeichnet. Die Meridiane laufen nach oben zusammen, wie auf der Nordhalbkugel.
 
 - number: 266
   text: Welche Wetterlage erkennst du in dieser Karte?

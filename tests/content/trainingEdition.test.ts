@@ -14,6 +14,10 @@ function countWords(markdown) {
   return markdown.replace(/!\[.*\]\(.*\)/g, '').match(/[\p{L}\d]\S*/gu).length;
 }
 
+function countSentences(text) {
+  return [...new Intl.Segmenter('de', { granularity: 'sentence' }).segment(text)].length;
+}
+
 describe('training edition', () => {
   it('is the edition without an import', () => {
     expect(edition).toBe('training');
@@ -39,6 +43,10 @@ describe('training edition', () => {
 
   it('gives every question its own explanation', () => {
     expect(uniq(questions.map((question) => question.explanation))).toHaveLength(285);
+  });
+
+  it('keeps every explanation within two sentences', () => {
+    expect(listIds(questions.filter(({ explanation }) => countSentences(explanation) > 2))).toEqual([]);
   });
 
   it('has the longest answer as the correct one in at most 35 % of the questions', () => {
