@@ -143,6 +143,6 @@ describe('camera', () => {
         ],
         viewport,
       ),
-    ).toEqual({ x: 315, y: 410, scale: 1 });
+    ).toEqual({ x: 315, y: 446, scale: 1 });
   });
 });

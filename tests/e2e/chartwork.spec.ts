@@ -4,6 +4,8 @@ import { answerCorrectly, drawOnChart, getCenter, getPagePoint, moveFingers, ope
 import { expect, readStore, tapControl, test } from './support/fixtures';
 
 const LEG_READOUT = '086° · 6,5 sm · zurück 266°';
+/** Its first part leads from Kliff-O to J3. */
+const SOUTHBOUND_LEG_SEED = 141;
 
 async function getHandleSpan(page) {
   const start = await getCenter(page.getByLabel('Anfang der Linie'));
@@ -41,6 +43,14 @@ test('a dragged handle leaves a buoy and snaps back to it', async ({ page }) => 
   await expect(page.getByText(LEG_READOUT)).toBeHidden();
   await moveFingers(page, [[await getCenter(handle), { x: home.x + 3, y: home.y + 3 }]]);
   await expect(page.getByText(LEG_READOUT)).toBeVisible();
+});
+
+test('the end handle of a southbound leg lies above the toolbar', async ({ page }) => {
+  const part = await openPart(page, SOUTHBOUND_LEG_SEED, 0);
+  await drawOnChart(page, part, 'Linie', part.focus);
+  const toolButton = await page.getByRole('switch', { name: 'Linie' }).boundingBox();
+  const handle = await page.getByLabel('Ende der Linie').boundingBox();
+  expect(handle.y + handle.height).toBeLessThanOrEqual(toolButton.y + 1);
 });
 
 test('a pan moves the chart with the finger', async ({ page }) => {

@@ -18,26 +18,30 @@ const EDGE_MARGIN = 72;
 
 const SINGLE_POINT_SCALE = 1.7;
 const MAX_FIT_SCALE = 2.2;
-/** Leaves room for the border scales, the tools and the labels of the framed objects. */
-const FIT_PADDING = { width: 170, height: 170 };
+/**
+ * Screen points around the framed objects, for the border scales, the controls and the labels. `bottom` is the 72 points
+ * up to the top of the toolbar plus the 66 points of a drag handle, which hangs below its vertex.
+ */
+const FIT_PADDING = { top: 66, bottom: 138, side: 85 };
+const MAX_PADDING_FRACTION = 2 / 3;
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
 }
 
-/** Limits the centre on one axis. A chart that is smaller than the viewport is centred. */
-function clampCenter(center: number, chartExtent: number, viewportExtent: number, scale: number): number {
+/** Limits the centre on one axis. A chart that is smaller than the viewport lies midway between `min` and `max`. */
+function clampCenter(center: number, min: number, max: number): number {
   'worklet';
-  const inset = Math.min((viewportExtent / 2 - EDGE_MARGIN) / scale, chartExtent / 2);
-  return clampValue(center, inset, chartExtent - inset);
+  return min > max ? (min + max) / 2 : clampValue(center, min, max);
 }
 
-function clampCamera({ x, y, scale }: Camera, viewport: Size): Camera {
+function clampCamera({ x, y, scale }: Camera, { width, height }: Size): Camera {
   'worklet';
+  const sideInset = (width / 2 - EDGE_MARGIN) / scale;
   return {
-    x: clampCenter(x, CHART_WIDTH, viewport.width, scale),
-    y: clampCenter(y, CHART_HEIGHT, viewport.height, scale),
+    x: clampCenter(x, sideInset, CHART_WIDTH - sideInset),
+    y: clampCenter(y, (height / 2 - EDGE_MARGIN) / scale, CHART_HEIGHT - (height / 2 - FIT_PADDING.bottom) / scale),
     scale,
   };
 }
@@ -73,21 +77,32 @@ export function isRenderStale(camera: Camera, renderedCamera: Camera): boolean {
   return zoomRatio > 1.25 || zoomRatio < 0.8 || drift > OVERSCAN / 2;
 }
 
-function getFitScale(extent: number, viewportExtent: number, padding: number): number {
-  return Math.max(viewportExtent - padding, viewportExtent / 2) / Math.max(extent, 1);
+/** The factor by which `padding` shrinks in a viewport that is too small for it. */
+function getPaddingFactor(padding: number, viewportExtent: number): number {
+  return Math.min(1, (viewportExtent * MAX_PADDING_FRACTION) / padding);
 }
 
+/** Frames `points` in the part of the viewport that `FIT_PADDING` leaves. */
 export function fitCamera(points: Point[], viewport: Size): Camera {
   const [xValues, yValues] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
+  const sidePadding = FIT_PADDING.side * getPaddingFactor(2 * FIT_PADDING.side, viewport.width);
+  const verticalFactor = getPaddingFactor(FIT_PADDING.top + FIT_PADDING.bottom, viewport.height);
+  const [topPadding, bottomPadding] = [FIT_PADDING.top * verticalFactor, FIT_PADDING.bottom * verticalFactor];
   const fitScale = Math.min(
-    getFitScale(right - left, viewport.width, FIT_PADDING.width),
-    getFitScale(bottom - top, viewport.height, FIT_PADDING.height),
+    (viewport.width - 2 * sidePadding) / Math.max(right - left, 1),
+    (viewport.height - topPadding - bottomPadding) / Math.max(bottom - top, 1),
   );
   const isSinglePoint = left === right && top === bottom;
   const scale = isSinglePoint ? SINGLE_POINT_SCALE : clampValue(fitScale, MIN_SCALE, MAX_FIT_SCALE);
-  return clampCamera({ x: (left + right) / 2, y: (top + bottom) / 2, scale }, viewport);
+  const y = (top + bottom + (bottomPadding - topPadding) / scale) / 2;
+  return clampCamera({ x: (left + right) / 2, y, scale }, viewport);
+}
+
+/** A symbol grows more slowly than the chart, to stay legible. */
+export function getSymbolScale(scale: number): number {
+  return clampValue(0.68 + 0.3 * scale, 0.8, 1.6);
 }
 
 export function getRenderedRegion({ x, y, scale }: Camera, viewport: Size): Region {

@@ -36,8 +36,8 @@ function DrillSummary({ title, drill, onRestart }: { title: string; drill: Drill
       header={<ScreenHeader dismiss="close" />}
       footer={
         <>
-          <Button label="Noch eine Runde" onPress={onRestart} />
-          <Button label="Fertig" variant="plain" isCompact onPress={closeScreen} />
+          <Button label="Noch eine Runde" maxFontSizeMultiplier={1.3} onPress={onRestart} />
+          <Button label="Fertig" maxFontSizeMultiplier={1.3} variant="plain" isCompact onPress={closeScreen} />
         </>
       }
     >

@@ -22,7 +22,13 @@ export function TaskResult({ attempt }: { attempt: Attempt }): ReactNode {
   return (
     <Screen
       header={<ScreenHeader dismiss="close" />}
-      footer={<Button label="Nächste Aufgabe" onPress={() => startAttempt(createSeed(services))} />}
+      footer={
+        <Button
+          label="Nächste Aufgabe"
+          maxFontSizeMultiplier={1.3}
+          onPress={() => startAttempt(createSeed(services))}
+        />
+      }
     >
       <ResultHeader
         icon={isPassed ? 'checkmark-circle' : 'close-circle'}

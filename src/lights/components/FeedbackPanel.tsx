@@ -46,7 +46,7 @@ export function FeedbackPanel({
           <Text variant="answer">{isDaylight ? config.dayRule : config.rule}</Text>
           {!isCorrect && (
             <Text variant="secondary" color="textSecondary">
-              Deine Antwort: {config.options[selectedIndex]}
+              {`Deine Antwort: ${config.options[selectedIndex]}`}
             </Text>
           )}
         </Card>

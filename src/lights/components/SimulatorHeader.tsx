@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { updatePreferences, usePreferences } from '@/preferences/hooks/usePreferences';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { Icon } from '@/ui/Icon';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { defineStyles } from '@/ui/theme';
@@ -35,12 +36,11 @@ export function SimulatorHeader({
   recognisedCount: number;
   totalCount: number;
 }): ReactNode {
+  // A title that wraps for some counts would resize the scene during a round.
+  const isCompact = useIsCompactLayout();
+  const count = `${recognisedCount} von ${totalCount}`;
   return (
-    <ScreenHeader
-      dismiss="close"
-      title={`${recognisedCount} von ${totalCount} erkannt`}
-      trailing={<ColourNamesSwitch />}
-    />
+    <ScreenHeader dismiss="close" title={isCompact ? count : `${count} erkannt`} trailing={<ColourNamesSwitch />} />
   );
 }
 

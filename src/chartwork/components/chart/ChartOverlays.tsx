@@ -1,12 +1,11 @@
-import { minBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { Annotation } from '../../chart/annotations';
 import { formatPoint, interpolatePoint } from '../../chart/geometry';
 import { CHART_HEIGHT, CHART_WIDTH, projectPosition, unprojectPoint } from '../../chart/projection';
-import { getDistance, getTrueCourse, type Position } from '../../navigation/rhumbLine';
-import { getSolutionPositions } from '../../tasks/attempt';
+import { getTrueCourse, type Position } from '../../navigation/rhumbLine';
+import { layOutSolutionTags, type SolutionTag } from '../../tasks/solutionTags';
 import type { SolutionDrawing } from '../../tasks/types';
 import { CHART_COLORS } from './chartColors';
 import { ChartLabel, ChartSymbol } from './ChartSymbol';
@@ -33,15 +32,15 @@ function Arrow({ start, end, scale, color, width, isDashed = false }: ArrowProps
   );
 }
 
-function SolutionTag({ text, y }: { text: string; y: number }): ReactNode {
-  const width = text.length * 6.4 + 10;
+function TagShape({ tag, scale }: { tag: SolutionTag; scale: number }): ReactNode {
+  const { text, center, width, height } = tag;
   return (
-    <>
-      <Rect x={-width / 2} y={y - 8} width={width} height={16} rx={8} fill={CHART_COLORS.solution} />
-      <ChartLabel y={y + 3.8} size={10.5} color={CHART_COLORS.paper} isStrong>
+    <ChartSymbol position={center} scale={scale}>
+      <Rect x={-width / 2} y={-height / 2} width={width} height={height} rx={height / 2} fill={CHART_COLORS.solution} />
+      <ChartLabel y={3.8} size={10.5} color={CHART_COLORS.paper} isStrong>
         {text}
       </ChartLabel>
-    </>
+    </ChartSymbol>
   );
 }
 
@@ -71,28 +70,14 @@ function SolutionShape({ drawing, scale }: { drawing: SolutionDrawing; scale: nu
 }
 
 export function SolutionLayer({ drawings, scale }: { drawings: SolutionDrawing[]; scale: number }): ReactNode {
-  const positions = getSolutionPositions(drawings);
   return (
     <>
       {drawings.map((drawing, index) => (
         <SolutionShape key={index} drawing={drawing} scale={scale} />
       ))}
-      {drawings.map((drawing, index) => {
-        if (drawing.label === undefined) return null;
-        const isPoint = 'position' in drawing;
-        const position = isPoint ? drawing.position : getPositionAlong(drawing.start, drawing.end, 0.55);
-        // The tag of a point faces away from its nearest neighbour.
-        const neighbour = minBy(
-          positions.filter((other) => other !== position),
-          (other) => getDistance(position, other),
-        );
-        const pointOffset = neighbour && neighbour.latitude < position.latitude ? -19 : 19;
-        return (
-          <ChartSymbol key={index} position={position} scale={scale}>
-            <SolutionTag text={drawing.label} y={isPoint ? pointOffset : 0} />
-          </ChartSymbol>
-        );
-      })}
+      {layOutSolutionTags(drawings, scale).map((tag, index) => (
+        <TagShape key={index} tag={tag} scale={scale} />
+      ))}
     </>
   );
 }

@@ -1,20 +1,19 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { G, Text } from 'react-native-svg';
 
 import { fontFamily } from '@/ui/tokens';
 
+import { getSymbolScale } from '../../chart/camera';
 import { projectPosition } from '../../chart/projection';
 import type { Position } from '../../navigation/rhumbLine';
 import { CHART_COLORS } from './chartColors';
 
 type ChartSymbolProps = { position: Position; scale: number; children: ReactNode };
 
-/** Draws `children` around `position` in screen points. A symbol grows more slowly than the chart, to stay legible. */
+/** Draws `children` around `position` in screen points. */
 export function ChartSymbol({ position, scale, children }: ChartSymbolProps): ReactNode {
   const { x, y } = projectPosition(position);
-  const symbolScale = clamp(0.68 + 0.3 * scale, 0.8, 1.6);
-  return <G transform={`translate(${x} ${y}) scale(${symbolScale / scale})`}>{children}</G>;
+  return <G transform={`translate(${x} ${y}) scale(${getSymbolScale(scale) / scale})`}>{children}</G>;
 }
 
 type ChartLabelProps = {

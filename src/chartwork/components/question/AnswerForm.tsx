@@ -96,7 +96,8 @@ export function AnswerForm({
         onContentSizeChange={revealActiveField}
       >
         <Text variant="answer">
-          {prompt}
+          {/* Text hyphenates only a single string. */}
+          <Text variant="answer">{prompt}</Text>
           {tolerance !== undefined && (
             <Text variant="secondary" color="textSecondary">
               {` ${tolerance}.`}

@@ -8,6 +8,9 @@ import { radius, spacing } from '@/ui/tokens';
 
 import type { SchemeRow } from '../../tasks/types';
 
+/** Three columns fit 320 points up to this text size. */
+const MAX_FONT_MULTIPLIER = 1.5;
+
 /** The column sum from compass to true direction, as it is written in the exam. */
 export function ConversionScheme({ rows }: { rows: SchemeRow[] }): ReactNode {
   const styles = useStyles();
@@ -19,11 +22,17 @@ export function ConversionScheme({ rows }: { rows: SchemeRow[] }): ReactNode {
         return (
           <View key={label} style={isSum && styles.sumLine}>
             <Row accessible style={[styles.row, isResult && styles.result]}>
-              <Text {...textProps} style={styles.label}>
+              <Text {...textProps} maxFontSizeMultiplier={MAX_FONT_MULTIPLIER} style={styles.label}>
                 {label}
               </Text>
               {values.map((value, index) => (
-                <Text key={index} {...textProps} isTabular style={styles.value}>
+                <Text
+                  key={index}
+                  {...textProps}
+                  maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+                  isTabular
+                  style={styles.value}
+                >
                   {value}
                 </Text>
               ))}
