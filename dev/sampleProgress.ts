@@ -1,5 +1,4 @@
 import { subDays } from 'date-fns/subDays';
-
 import { getContent } from '@/content/hooks/useContent';
 import { updatePreferences } from '@/preferences/hooks/usePreferences';
 import { getCard } from '@/progress/cardBox';

@@ -12,7 +12,7 @@ const REPEAT_LIKELIHOOD_RATIO = 1.5;
 const UNCONFIRMED_SHARE = 0.5;
 
 /** Days until half of the lead over guessing is lost, indexed by `streak`. */
-const HALF_LIFE_DAYS = { neverMissed: [0, 9, 35, 85, 180, 360], missed: [4, 7, 16, 36, 80, 180] };
+const HALF_LIFE_DAYS = { neverMissed: [0, 9, 35, 85, 180, 360], missed: [4, 7, 24, 54, 120, 270] };
 /** Scales how far `knowledgeRate` extends the half-life of a question that was never missed. */
 const DURABLE_SHARE = 0.9;
 

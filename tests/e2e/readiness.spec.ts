@@ -1,5 +1,5 @@
 import { NOW, seedAdvancedLearner } from './readiness.support';
-import { expect, openApp, readStore, tapControl, test } from './support/fixtures';
+import { expect, openApp, readStore, runPanelActions, tapControl, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
 
@@ -8,6 +8,13 @@ test('a fresh install is below 1 %', async ({ page }) => {
   await tapControl(page, /^Prüfungsreife/);
 
   await expect(page.getByRole('img', { name: 'Geschätzte Prüfungsreife: < 1 %' })).toBeVisible();
+});
+
+test('the sample progress shows a learner who is midway', async ({ page }) => {
+  await openApp(page);
+  await runPanelActions(page, 'Load sample progress');
+
+  await expect(page.getByRole('button', { name: /^Prüfungsreife/ })).toHaveAccessibleName(/geschätzt [3-6]\d\s%$/);
 });
 
 test('an exam date from the settings starts the countdown on Home', async ({ page }) => {

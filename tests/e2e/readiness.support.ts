@@ -33,7 +33,10 @@ function createAttempt(specificCorrect, index) {
 export async function seedAdvancedLearner(page) {
   const cards = loadBundledContent().questions.map(({ id }, index) => {
     const lastAnsweredAt = subDays(NOW, 1 + (index % 11)).toISOString();
-    const card = { ...NEW_CARD, level: 1 + (index % 3), correctStreak: 1 + (index % 3), lastAnsweredAt };
+    const correctStreak = 1 + (index % 3);
+    const wrongCount = index % 4 === 0 ? 1 : 0;
+    const level = Math.min(correctStreak + wrongCount, 3);
+    const card = { ...NEW_CARD, level, correctStreak, wrongCount, lastAnsweredAt };
     return [id, index % 17 === 0 ? NEW_CARD : card];
   });
   const dailyLogs = Array.from({ length: 27 }, (_, daysAgo) => [

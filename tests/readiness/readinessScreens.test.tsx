@@ -55,9 +55,9 @@ describe('the exam date', () => {
 
   it('sets the suggested daily goal on request', async () => {
     const { storage } = await launchWithExamDate('2027-04-09');
-    await pressButton('Tagesziel auf 70 setzen');
+    await pressButton('Tagesziel auf 60 setzen');
 
-    expect(storage.readStore(preferencesStore).dailyGoal).toBe(70);
+    expect(storage.readStore(preferencesStore).dailyGoal).toBe(60);
   });
 
   it('tells a free learner that the quota falls short', async () => {

@@ -22,16 +22,16 @@ describe('the study plan', () => {
     expect(createPlan(0, { now: new Date('2027-03-10T23:59:00+01:00') })).toEqual({ kind: 'today' });
   });
 
-  it('suggests 70 questions a day to a beginner with 30 days across the clock change', () => {
-    expect(createPlan(30)).toEqual({ kind: 'upcoming', dayCount: 30, suggestedGoal: 70, outlook: 'ready' });
+  it('suggests 60 questions a day to a beginner with 30 days across the clock change', () => {
+    expect(createPlan(30)).toEqual({ kind: 'upcoming', dayCount: 30, suggestedGoal: 60, outlook: 'ready' });
   });
 
   it('raises the goal after nine missed days', () => {
-    expect(createPlan(30, { now: getDate(9) }).suggestedGoal).toBe(85);
+    expect(createPlan(30, { now: getDate(9) }).suggestedGoal).toBe(80);
   });
 
   it('suggests less without basic questions', () => {
-    expect(createPlan(30, { variant: 'noBasic' }).suggestedGoal).toBe(50);
+    expect(createPlan(30, { variant: 'noBasic' }).suggestedGoal).toBe(45);
   });
 
   it('reports that a beginner cannot be ready in three days', () => {
