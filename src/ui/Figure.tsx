@@ -33,7 +33,7 @@ function EnlargedFigure({ svg, description, onClose }: FigureProps & { onClose: 
 }
 
 /** A question figure or wiki diagram. A tap enlarges it. */
-export function Figure({ svg, description }: FigureProps): ReactNode {
+export function Figure({ svg, description, isDeferred }: FigureProps & { isDeferred?: boolean }): ReactNode {
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <>
@@ -42,7 +42,7 @@ export function Figure({ svg, description }: FigureProps): ReactNode {
         accessibilityHint="Vergrößert die Abbildung"
         onPress={() => setIsEnlarged(true)}
       >
-        <VectorImage svg={svg} style={styles.image} />
+        <VectorImage svg={svg} isDeferred={isDeferred} style={styles.image} />
       </Touchable>
       {isEnlarged && <EnlargedFigure svg={svg} description={description} onClose={() => setIsEnlarged(false)} />}
     </>

@@ -21,6 +21,7 @@ const COMPOUND_PREFIXES = [
   'Maschinen',
   'Massen',
   'Motoren',
+  'Motor',
   'Polizei',
   'schief',
   'Schifffahrts',

@@ -6,7 +6,8 @@ import { addToExamHistory, clearExamHistory } from '@/progress/hooks/useExamHist
 import { recordExamAnswers } from '@/progress/hooks/useProgress';
 import type { ExamVariant } from '@/progress/passRule';
 import type { Services } from '@/services/services';
-import { createPersistentStore, getStoreValue, updateStore, useStoreValue } from '@/storage/persistentStore';
+import { createPersistentStore, getStoreValue, updateStore } from '@/storage/persistentStore';
+import { useFocusedStoreValue } from '@/storage/useFocusedStoreValue';
 import { waitForWrites } from '@/storage/writeQueue';
 
 import {
@@ -38,7 +39,7 @@ export const examSessionStore = createPersistentStore<ExamSession>({
 });
 
 export function useExamSession(): ExamSession {
-  return useStoreValue(examSessionStore);
+  return useFocusedStoreValue(examSessionStore);
 }
 
 export function getExamSession(): ExamSession {

@@ -7,6 +7,7 @@ import { PremiumBanner } from '@/premium/components/PremiumBanner';
 import { ReadinessCard } from '@/readiness/components/ReadinessCard';
 import { StudyPlanCard } from '@/readiness/components/StudyPlanCard';
 import { useIsOnline } from '@/services/connectivity';
+import { Deferred } from '@/ui/Deferred';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
@@ -52,9 +53,11 @@ export function HomeScreen(): ReactNode {
       <DailyGoalHero />
       <ContentUpdateBanner />
       <HomeTiles />
-      <ReadinessCard />
-      <StudyPlanCard />
-      <PremiumBanner />
+      <Deferred>
+        <ReadinessCard />
+        <StudyPlanCard />
+        <PremiumBanner />
+      </Deferred>
     </Screen>
   );
 }

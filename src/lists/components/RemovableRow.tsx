@@ -18,7 +18,13 @@ const REMOVAL_SWIPE_DISTANCE = 96;
 const RIGHT_SWIPE_ACTIVATION_DISTANCE = 10_000;
 const REMOVE_ACTION = { name: 'remove', label: 'Aus der Liste entfernen' };
 
-type RemovableRowProps = { question: Question; level: number; isEditing: boolean; onRemove: () => void };
+type RemovableRowProps = {
+  question: Question;
+  level: number;
+  isEditing: boolean;
+  isSwipeable: boolean;
+  onRemove: () => void;
+};
 
 function SwipeBackground(): ReactNode {
   const styles = useStyles();
@@ -33,20 +39,12 @@ function SwipeBackground(): ReactNode {
 }
 
 /** A swipe to the left, the screen reader action and, while `isEditing`, a button call `onRemove`. */
-export function RemovableRow({ question, level, isEditing, onRemove }: RemovableRowProps): ReactNode {
+export function RemovableRow({ question, level, isEditing, isSwipeable, onRemove }: RemovableRowProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsNarrowLayout();
   const removeLabel = `Frage ${getQuestionNumber(question)} entfernen`;
-  return (
-    <Swipeable
-      testID={`swipeable-${question.id}`}
-      rightThreshold={REMOVAL_SWIPE_DISTANCE}
-      dragOffsetFromLeftEdge={RIGHT_SWIPE_ACTIVATION_DISTANCE}
-      overshootRight={false}
-      renderRightActions={() => <SwipeBackground />}
-      onSwipeableOpen={onRemove}
-      childrenContainerStyle={styles.foreground}
-    >
+  const content = (
+    <>
       {isEditing && !isStacked && (
         <View style={styles.removeButton}>
           <IconButton
@@ -79,6 +77,20 @@ export function RemovableRow({ question, level, isEditing, onRemove }: Removable
           />
         )}
       </View>
+    </>
+  );
+  if (!isSwipeable) return <View style={styles.foreground}>{content}</View>;
+  return (
+    <Swipeable
+      testID={`swipeable-${question.id}`}
+      rightThreshold={REMOVAL_SWIPE_DISTANCE}
+      dragOffsetFromLeftEdge={RIGHT_SWIPE_ACTIVATION_DISTANCE}
+      overshootRight={false}
+      renderRightActions={() => <SwipeBackground />}
+      onSwipeableOpen={onRemove}
+      childrenContainerStyle={styles.foreground}
+    >
+      {content}
     </Swipeable>
   );
 }

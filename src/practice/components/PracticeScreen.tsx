@@ -36,6 +36,7 @@ export function PracticeScreen(options: PracticeOptions): ReactNode {
   return (
     <QuestionScreen
       step={step}
+      nextStep={session.steps[session.stepIndex + 1]}
       stepIndex={session.stepIndex}
       stepCount={Math.min(session.steps.length, allowedCount)}
       onSelect={selectAnswer}

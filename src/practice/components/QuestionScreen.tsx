@@ -1,12 +1,8 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { Activity, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
-import { getQuestionNumber } from '@/content/content';
-import { useContent } from '@/content/hooks/useContent';
 import { BookmarkButton } from '@/questions/components/BookmarkButton';
-import { QuestionPrompt } from '@/questions/components/QuestionPrompt';
 import { ReportErrorButton } from '@/questions/components/ReportErrorButton';
-import { AnswerOption, getGradedState } from '@/ui/AnswerOption';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -16,18 +12,26 @@ import { spacing } from '@/ui/tokens';
 
 import { isStepCorrect, type SessionStep } from '../session';
 import { FeedbackFooter } from './FeedbackFooter';
+import { StepContent } from './StepContent';
 
 type QuestionScreenProps = {
   step: SessionStep;
+  nextStep: SessionStep | undefined;
   stepIndex: number;
   stepCount: number;
   onSelect: (answerIndex: number) => void;
   onNext: () => void;
 };
 
-export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }: QuestionScreenProps): ReactNode {
-  const { question, answerOrder, answer } = step;
-  const topicTitle = useContent().topicsById.get(question.topicId)?.title;
+export function QuestionScreen({
+  step,
+  nextStep,
+  stepIndex,
+  stepCount,
+  onSelect,
+  onNext,
+}: QuestionScreenProps): ReactNode {
+  const { question, answer } = step;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const correctOptionRef = useRef<View>(null);
@@ -65,18 +69,15 @@ export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }:
       isFooterHidden={!answer}
     >
       <View ref={contentRef} style={styles.content}>
-        <QuestionPrompt question={question} caption={`Frage ${getQuestionNumber(question)} · ${topicTitle}`} />
-        {answerOrder.map((answerIndex, displayIndex) => (
-          <AnswerOption
-            key={displayIndex}
-            displayIndex={displayIndex}
-            text={question.answers[answerIndex]}
-            state={getGradedState(answerIndex, question.correctIndex, answer?.selectedIndex)}
-            isDisabled={answer !== undefined}
-            onPress={() => onSelect(answerIndex)}
-            ref={answerIndex === question.correctIndex ? correctOptionRef : undefined}
-          />
-        ))}
+        {/* The next step renders in the background, so "Weiter" only reveals it. */}
+        {[step, nextStep].map(
+          (renderedStep, offset) =>
+            renderedStep && (
+              <Activity key={stepIndex + offset} mode={offset === 0 ? 'visible' : 'hidden'}>
+                <StepContent step={renderedStep} correctOptionRef={correctOptionRef} onSelect={onSelect} />
+              </Activity>
+            ),
+        )}
         <ReportErrorButton questionId={question.id} />
       </View>
     </Screen>

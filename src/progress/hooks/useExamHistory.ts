@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createPersistentStore, updateStore, useStoreValue } from '@/storage/persistentStore';
+import { createPersistentStore, updateStore } from '@/storage/persistentStore';
+import { useFocusedStoreValue } from '@/storage/useFocusedStoreValue';
 
 import { type FinishedAttempt, finishedAttemptSchema } from '../finishedAttempt';
 
@@ -13,7 +14,7 @@ export const examHistoryStore = createPersistentStore<{ attempts: FinishedAttemp
 
 /** Finished attempts, oldest first. */
 export function useExamHistory(): FinishedAttempt[] {
-  return useStoreValue(examHistoryStore).attempts;
+  return useFocusedStoreValue(examHistoryStore).attempts;
 }
 
 /** Idempotent on the attempt's id. */

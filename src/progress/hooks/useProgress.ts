@@ -1,9 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
-import { subscribe } from 'valtio';
 import { z } from 'zod';
 
 import { createPersistentStore, getStoreValue, updateStore } from '@/storage/persistentStore';
+import { useFocusedStoreValue } from '@/storage/useFocusedStoreValue';
 
 import { applyAnswerToCard, type Cards, cardSchema, type CardState, getCard } from '../cardBox';
 import { dailyLogSchema, formatDayKey, getDailyLog, incrementDailyLog } from '../dailyLog';
@@ -30,14 +28,8 @@ export function getProgress(): Progress {
   return getStoreValue(progressStore);
 }
 
-/** Subscribes only while the screen is focused, so an answer does not re-render the screens beneath it. */
 export function useProgress(): Progress {
-  const isFocused = useIsFocused();
-  const subscribeWhileFocused = useCallback(
-    (onChange: () => void) => (isFocused ? subscribe(progressStore.state, onChange, true) : () => {}),
-    [isFocused],
-  );
-  return useSyncExternalStore(subscribeWhileFocused, getProgress);
+  return useFocusedStoreValue(progressStore);
 }
 
 function applyAnswers(cards: Cards, answers: GradedAnswer[], now: Date): Cards {

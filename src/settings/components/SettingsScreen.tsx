@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { updatePreferences, usePreferences } from '@/preferences/hooks/usePreferences';
+import { Deferred } from '@/ui/Deferred';
 import { SectionTitle } from '@/ui/ListGroup';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
@@ -32,8 +33,10 @@ export function SettingsScreen(): ReactNode {
         value={theme}
         onChange={(value) => updatePreferences({ theme: value })}
       />
-      <AboutSection />
-      <ResetSection />
+      <Deferred>
+        <AboutSection />
+        <ResetSection />
+      </Deferred>
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ const getMarkdownParser = once(() => MarkdownIt({ typographer: false }));
 function Diagram({ imageRef, description }: { imageRef: string; description: string }): ReactNode {
   return (
     <View style={styles.diagram}>
-      <Figure svg={useContent().images[imageRef]} description={description} />
+      <Figure svg={useContent().images[imageRef]} description={description} isDeferred />
     </View>
   );
 }
