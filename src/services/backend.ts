@@ -10,7 +10,7 @@ type FeedbackResult = { status: 'accepted' } | { status: 'rejected'; field: stri
 /** Every method rejects on a timeout, a network error or a response that is not the server's own. */
 export interface Backend {
   getContentVersion(): Promise<number>;
-  /** Resolves to the unvalidated JSON text of the bundle. */
+  /** Resolves to the unvalidated JSON text. On Android a lost connection truncates it without an error. */
   downloadContentBundle(maxBytes: number): Promise<string>;
   /** Resolves only on a final verdict. After a rejected promise the same message can be sent again. */
   sendFeedback(message: FeedbackMessage): Promise<FeedbackResult>;
@@ -31,7 +31,10 @@ export function createHttpBackend(baseUrl: string): Backend {
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await fetch(`${baseUrl.replace(/\/+$/, '')}${path}`, { ...init, signal: controller.signal });
-      return await readResponse(response);
+      const result = await readResponse(response);
+      // On Android, Expo's fetch resolves an aborted body read with the bytes received so far.
+      if (controller.signal.aborted) throw new Error(`Request to ${path} timed out after ${timeoutMs} ms`);
+      return result;
     } catch (error) {
       // Stops the transfer of a body that `readResponse` refused to read.
       controller.abort();

@@ -62,6 +62,21 @@ describe('getContentVersion', () => {
 });
 
 describe('downloadContentBundle', () => {
+  it('rejects after the timeout although the aborted read resolves with a partial body, as on Android', async () => {
+    jest.useFakeTimers();
+    jest.spyOn(globalThis, 'fetch').mockImplementation(async (_url, init) => {
+      const readPartialBody = (): Promise<string> =>
+        new Promise((resolve) => init?.signal?.addEventListener('abort', () => resolve('{"contentVersion":')));
+      return { status: 200, headers: new Headers(), text: readPartialBody } as Response;
+    });
+    const handleError = jest.fn();
+    void backend.downloadContentBundle(100).catch(handleError);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(handleError).toHaveBeenCalledWith(new Error('Request to /content/bundle timed out after 60000 ms'));
+  });
+
   it('rejects a content-length over maxBytes', async () => {
     mockResponse(200, '{}', { 'content-length': '101' });
 
