@@ -2,7 +2,7 @@ import { expect, openApp, runPanelActions, tapControl, test } from './support/fi
 
 const FREE_QUESTION_COUNT = 10;
 
-test('the paywall follows the tenth answer, and the next day is free again', async ({ page }) => {
+test('acceptance check 4: the paywall follows the tenth answer, and the next day is free again', async ({ page }) => {
   await openApp(page, '/practice');
   for (let answerCount = 0; answerCount < FREE_QUESTION_COUNT; answerCount++) {
     await tapControl(page, /^A: /);
@@ -16,7 +16,7 @@ test('the paywall follows the tenth answer, and the next day is free again', asy
   await expect(page.getByRole('button', { name: /^A: / })).toBeEnabled();
 });
 
-test('a purchase unlocks all 15 sheets in airplane mode', async ({ page }) => {
+test('acceptance check 10: a purchase unlocks all 15 sheets in airplane mode', async ({ page }) => {
   await openApp(page, '/paywall');
   await tapControl(page, 'Abonnieren');
   await runPanelActions(page, 'Airplane mode');

@@ -1,6 +1,6 @@
 import { expect, openApp, runPanelActions, tapControl, test } from './support/fixtures';
 
-test('a denied permission turns the reminder off with a hint', async ({ page }) => {
+test('acceptance check 11: a denied permission turns the reminder off with a hint', async ({ page }) => {
   await openApp(page, '/settings');
   await runPanelActions(page, 'Deny notifications');
   await tapControl(page, 'Erinnerung', 'switch');

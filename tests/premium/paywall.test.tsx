@@ -36,7 +36,7 @@ describe('free quota', () => {
     expect(screen.getByText(getQuestion('B-1').explanation)).toBeVisible();
   });
 
-  it('opens the paywall with its reason after the tenth answer', async () => {
+  it('acceptance check 4: opens the paywall with its reason after the tenth answer', async () => {
     await answerTenthQuestion();
     await pressButton('Weiter');
 
@@ -60,7 +60,7 @@ describe('free quota', () => {
     expect(screen.getByText('Für heute geschafft')).toBeVisible();
   });
 
-  it('unlocks the open screen at local midnight', async () => {
+  it('acceptance check 4: unlocks the open screen at local midnight', async () => {
     const services = createQuotaServices(10);
     services.clock.setTime('2027-03-10T23:59:50+01:00');
     await launchApp('/practice?ids=B-2', services);
@@ -186,7 +186,7 @@ describe('entitlement', () => {
     return screen.queryByRole('button', { name: BANNER_NAME }) === null;
   }
 
-  it('keeps all 15 sheets unlocked after a purchase and a restart in airplane mode', async () => {
+  it('acceptance check 10: keeps all 15 sheets unlocked after a purchase and a restart in airplane mode', async () => {
     const services = await openPaywall();
     await pressButton('Abonnieren');
     act(() => services.network.setOnline(false));

@@ -70,7 +70,7 @@ describe('permission', () => {
     return services;
   }
 
-  it('turns the switch off with a hint when it is denied', async () => {
+  it('acceptance check 11: turns the switch off with a hint when it is denied', async () => {
     await enableWithoutPermission();
 
     expect(isSwitchOn('Erinnerung')).toBe(false);

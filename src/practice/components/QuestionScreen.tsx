@@ -1,4 +1,4 @@
-import { Activity, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { BookmarkButton } from '@/questions/components/BookmarkButton';
@@ -35,6 +35,9 @@ export function QuestionScreen({
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const correctOptionRef = useRef<View>(null);
+  // The next step mounts hidden in a background render, so "Weiter" only reveals it.
+  const isNextStepMounted = useDeferredValue(stepIndex, -1) === stepIndex;
+  const mountedSteps = nextStep && isNextStepMounted ? [step, nextStep] : [step];
 
   useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
 
@@ -69,19 +72,23 @@ export function QuestionScreen({
       isFooterHidden={!answer}
     >
       <View ref={contentRef} style={styles.content}>
-        {/* The next step renders in the background, so "Weiter" only reveals it. */}
-        {[step, nextStep].map(
-          (renderedStep, offset) =>
-            renderedStep && (
-              <Activity key={stepIndex + offset} mode={offset === 0 ? 'visible' : 'hidden'}>
-                <StepContent step={renderedStep} correctOptionRef={correctOptionRef} onSelect={onSelect} />
-              </Activity>
-            ),
-        )}
+        {mountedSteps.map((mountedStep, offset) => (
+          <View key={stepIndex + offset} style={offset === 0 ? styles.content : styles.hidden}>
+            <StepContent
+              step={mountedStep}
+              correctOptionRef={offset === 0 ? correctOptionRef : null}
+              onSelect={onSelect}
+            />
+          </View>
+        ))}
         <ReportErrorButton questionId={question.id} />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ progressBar: { flex: 1 }, content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  progressBar: { flex: 1 },
+  content: { gap: spacing.md },
+  hidden: { display: 'none' },
+});
