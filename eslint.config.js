@@ -54,6 +54,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import date-fns/<function>. Metro bundles the whole index.' },
+        { name: 'es-toolkit', message: 'Import es-toolkit/<category>/<function>. Metro bundles the whole index.' },
       ],
     },
   },

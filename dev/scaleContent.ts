@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ContentBundle } from '@/content/schema';
 
 /** Words of ten or more letters get a suffix per copy, so the search vocabulary grows with the content. */

@@ -36,6 +36,14 @@ function findScenarioLink(questionNumber: number): object {
   return { scenarioId: scenario?.id, lightConfigId };
 }
 
+/** Hermes stores a string with any non-ASCII character at two bytes a character, so those become character references. */
+function compactSvg(svg: string): string {
+  return svg
+    .trim()
+    .replace(/>\s+</g, '><')
+    .replace(/\P{ASCII}/gu, (character) => `&#${character.codePointAt(0)};`);
+}
+
 function buildArticle({ id, topicId, frontMatter, bodyMarkdown }: ArticleSource): object {
   const imageRefs = [...bodyMarkdown.matchAll(MARKDOWN_IMAGE_PATTERN)].map((match) => match[1]);
   return { ...frontMatter, id, topicId, bodyMarkdown, imageRefs };
@@ -78,6 +86,6 @@ export function buildBundle(sources: ContentSources): ContentBundle {
     })),
     wikiArticles: sources.articles.map(buildArticle),
     scenarios,
-    images: mapValues(images, (svg) => svg.trim().replace(/>\s+</g, '><')),
+    images: mapValues(images, compactSvg),
   });
 }

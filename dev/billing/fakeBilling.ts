@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { isAfter } from 'date-fns/isAfter';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { subscribeKey } from 'valtio/utils';
 import { type Billing, BillingError, type BillingErrorCode, type StoreEntitlement } from '@/services/billing';
 import { isOnline } from '@/services/connectivity';

@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { z } from 'zod';
 
 import { type Content, findQuestions } from '@/content/content';

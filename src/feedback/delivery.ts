@@ -1,4 +1,5 @@
-import { Mutex, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { proxy, useSnapshot } from 'valtio';
 
 import { type FeedbackMessage, normalizeFeedbackText } from '@/services/backendContract';

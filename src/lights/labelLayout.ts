@@ -1,4 +1,8 @@
-import { clamp, meanBy, range, sortBy, sumBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { ScreenPoint, Viewport } from './camera';
 

@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Light, LightConfig } from '@/content/scenarioSchema';
 import { LIGHT_COLOURS } from '@/content/lightColours';

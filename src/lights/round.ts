@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 
 import type { LightConfig } from '@/content/scenarioSchema';
 import { shuffleItems } from '@/services/random';

@@ -1,4 +1,5 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { type Content, findQuestions } from '@/content/content';
 import type { Question } from '@/content/schema';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { ANSWER_COUNT } from '@/content/limits';
 import { shuffleItems } from '@/services/random';

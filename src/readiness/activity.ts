@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { rangeRight } from 'es-toolkit';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 
 import { type DailyLogs, getDailyLog } from '@/progress/dailyLog';
 

@@ -6,7 +6,8 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { de } from 'date-fns/locale/de';
 import { daysInWeek } from 'date-fns/constants';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 
 /** The most that a month can touch. A constant height keeps the month buttons in position. */
 const WEEK_COUNT = 6;

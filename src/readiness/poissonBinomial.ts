@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 
 /** Probabilities of exactly 0 to `maxWrongCount` wrong answers to independent questions. */
 function getWrongCountDistribution(probabilities: number[], maxWrongCount: number): number[] {

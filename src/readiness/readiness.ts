@@ -1,4 +1,7 @@
-import { maxBy, meanBy, memoize, sum } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { memoize } from 'es-toolkit/function/memoize';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sum } from 'es-toolkit/math/sum';
 
 import type { Content } from '@/content/content';
 import type { ExamSheet, Question, Topic } from '@/content/schema';

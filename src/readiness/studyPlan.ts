@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/preferences/hooks/usePreferences';
 

@@ -4,7 +4,7 @@ import { getDayOfYear } from 'date-fns/getDayOfYear';
 import { isAfter } from 'date-fns/isAfter';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import type { ScheduledReminder } from '@/services/reminders';
 

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { subscribe } from 'valtio';
 
 import { getPreferences, preferencesStore } from '@/preferences/hooks/usePreferences';

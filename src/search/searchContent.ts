@@ -1,4 +1,5 @@
-import { partition, uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import MiniSearch, { type Query } from 'minisearch';
 
 import { getQuestionNumber } from '@/content/content';

@@ -13,6 +13,11 @@ function prefixIds(svg: string, prefix: string): string {
   return svg.replace(/ id="|url\(#|href="#/g, (idStart) => idStart + prefix);
 }
 
+/** SvgXml would show "&#228;" literally. */
+function decodeCharacterReferences(svg: string): string {
+  return svg.replace(/&#(\d+);/g, (_reference, codePoint: string) => String.fromCodePoint(Number(codePoint)));
+}
+
 type VectorImageProps = {
   svg: string;
   style?: StyleProp<ViewStyle>;
@@ -26,7 +31,7 @@ export function VectorImage({ svg, style, isDeferred = false }: VectorImageProps
   const isDrawn = useDeferredValue(true, !isDeferred);
   return (
     <View aria-hidden style={[{ aspectRatio: getAspectRatio(svg), overflow: 'hidden' }, style]}>
-      {isDrawn && <SvgXml xml={prefixIds(svg, idPrefix)} width="100%" height="100%" />}
+      {isDrawn && <SvgXml xml={prefixIds(decodeCharacterReferences(svg), idPrefix)} width="100%" height="100%" />}
     </View>
   );
 }

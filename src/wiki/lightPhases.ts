@@ -1,4 +1,5 @@
-import { range, sum } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 
 /** Whole periods that last at least `minSeconds` in total. */
 export function repeatPhases(phaseSeconds: readonly number[], minSeconds: number): number[] {

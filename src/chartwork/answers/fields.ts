@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { formatDistance } from '../navigation/formatting';
 import type { Position } from '../navigation/rhumbLine';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { z } from 'zod';
 
 import { getCrossFix, getTrueCourse, type Position } from '../navigation/rhumbLine';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { TENTHS_PER_DEGREE } from '../navigation/rhumbLine';
 import { NORTH_WEST_CORNER, projectPosition, SOUTH_EAST_CORNER } from './projection';

@@ -1,4 +1,5 @@
-import { once, range } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
+import { range } from 'es-toolkit/math/range';
 
 import type { Position } from '../navigation/rhumbLine';
 import { BUOYS } from './buoys';

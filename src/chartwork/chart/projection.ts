@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getLatitudeOfNorthing, getMercatorNorthing, MINUTES_PER_DEGREE, type Position } from '../navigation/rhumbLine';
 

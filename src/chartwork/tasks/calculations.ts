@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { createNumberField, TOLERANCES } from '../answers/fields';
 import type { CompassConversion } from '../navigation/compass';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { BUOYS } from '../chart/buoys';
 import { getReciprocal, roundAngle } from '../navigation/angles';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 
 import { createNumberField, type Field, TOLERANCES } from '../answers/fields';
 import { getReciprocal, roundAngle } from '../navigation/angles';

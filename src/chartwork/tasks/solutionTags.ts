@@ -1,4 +1,7 @@
-import { minBy, range, sortBy, sumBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getSymbolScale, type Size } from '../chart/camera';
 import { interpolatePoint } from '../chart/geometry';

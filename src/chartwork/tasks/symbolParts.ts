@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { ChoiceField } from '../answers/fields';
 import type { Buoy } from '../chart/buoys';

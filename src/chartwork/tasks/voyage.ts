@@ -1,4 +1,6 @@
-import { maxBy, range, round } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { range } from 'es-toolkit/math/range';
+import { round } from 'es-toolkit/math/round';
 
 import { CHARTED_POSITIONS } from '../chart/annotations';
 import { type Buoy, BUOYS } from '../chart/buoys';

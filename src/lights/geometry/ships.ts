@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { HULL_DIMENSIONS } from '../hullDimensions';
 import { createCabin, createFunnel, createMasts, createRadar } from './fittings';

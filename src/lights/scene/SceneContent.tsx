@@ -1,6 +1,6 @@
 /* eslint-disable react/no-unknown-property -- The elements are three.js objects, not DOM elements. */
 import { useFrame } from '@react-three/fiber';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import type { BufferAttribute, BufferGeometry, ShaderMaterialParameters } from 'three';
 import { DoubleSide } from 'three/src/constants.js';

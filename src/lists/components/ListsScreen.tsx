@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContent } from '@/content/hooks/useContent';
@@ -40,8 +40,6 @@ export function ListsScreen({ initialKind }: { initialKind: ListKind }): ReactNo
   const [kind, setKind] = useState(initialKind);
   const [selectedTopicId, setSelectedTopicId] = useState<string>();
   const [isEditing, setIsEditing] = useState(false);
-  // Loading and mounting the gesture handlers takes longer than the rows, so it follows the first frame.
-  const isSwipeable = useDeferredValue(true, false);
   const { removalMessage, removeQuestion, undoRemoval } = useListRemoval(kind);
 
   const { filterQuestions, hint, emptyState } = LIST_DEFINITIONS[kind];
@@ -99,7 +97,6 @@ export function ListsScreen({ initialKind }: { initialKind: ListKind }): ReactNo
           sections={[{ key: kind, data: visibleQuestions }]}
           renderRow={(question) => (
             <RemovableRow
-              isSwipeable={isSwipeable}
               question={question}
               level={getCard(cards, question.id).level}
               isEditing={isEditing}

@@ -18,13 +18,7 @@ const REMOVAL_SWIPE_DISTANCE = 96;
 const RIGHT_SWIPE_ACTIVATION_DISTANCE = 10_000;
 const REMOVE_ACTION = { name: 'remove', label: 'Aus der Liste entfernen' };
 
-type RemovableRowProps = {
-  question: Question;
-  level: number;
-  isEditing: boolean;
-  isSwipeable: boolean;
-  onRemove: () => void;
-};
+type RemovableRowProps = { question: Question; level: number; isEditing: boolean; onRemove: () => void };
 
 function SwipeBackground(): ReactNode {
   const styles = useStyles();
@@ -39,12 +33,20 @@ function SwipeBackground(): ReactNode {
 }
 
 /** A swipe to the left, the screen reader action and, while `isEditing`, a button call `onRemove`. */
-export function RemovableRow({ question, level, isEditing, isSwipeable, onRemove }: RemovableRowProps): ReactNode {
+export function RemovableRow({ question, level, isEditing, onRemove }: RemovableRowProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsNarrowLayout();
   const removeLabel = `Frage ${getQuestionNumber(question)} entfernen`;
-  const content = (
-    <>
+  return (
+    <Swipeable
+      testID={`swipeable-${question.id}`}
+      rightThreshold={REMOVAL_SWIPE_DISTANCE}
+      dragOffsetFromLeftEdge={RIGHT_SWIPE_ACTIVATION_DISTANCE}
+      overshootRight={false}
+      renderRightActions={() => <SwipeBackground />}
+      onSwipeableOpen={onRemove}
+      childrenContainerStyle={styles.foreground}
+    >
       {isEditing && !isStacked && (
         <View style={styles.removeButton}>
           <IconButton
@@ -77,20 +79,6 @@ export function RemovableRow({ question, level, isEditing, isSwipeable, onRemove
           />
         )}
       </View>
-    </>
-  );
-  if (!isSwipeable) return <View style={styles.foreground}>{content}</View>;
-  return (
-    <Swipeable
-      testID={`swipeable-${question.id}`}
-      rightThreshold={REMOVAL_SWIPE_DISTANCE}
-      dragOffsetFromLeftEdge={RIGHT_SWIPE_ACTIVATION_DISTANCE}
-      overshootRight={false}
-      renderRightActions={() => <SwipeBackground />}
-      onSwipeableOpen={onRemove}
-      childrenContainerStyle={styles.foreground}
-    >
-      {content}
     </Swipeable>
   );
 }

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 import type { ReactNode } from 'react';
 import { Line, Rect } from 'react-native-svg';
 

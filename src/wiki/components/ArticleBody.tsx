@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Markdown, { type ASTNode, hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';

@@ -27,7 +27,7 @@ export { expect };
 export async function seedStore(page, name, value) {
   await page.addInitScript(
     ([key, text]) => {
-      if (localStorage.getItem(key) === null) localStorage.setItem(key, text);
+      if (location.href !== 'about:blank' && localStorage.getItem(key) === null) localStorage.setItem(key, text);
     },
     [`seeklar.${name}`, JSON.stringify({ version: 1, value })],
   );
