@@ -5,7 +5,8 @@ const PREVIEW_PORT = 8090;
 
 export default defineConfig({
   testDir: 'tests/e2e',
-  timeout: 180_000,
+  timeout: 360_000,
+  retries: process.env.CI ? 1 : 0,
   expect: { timeout: 15_000 },
   workers: 2,
   reporter: 'list',

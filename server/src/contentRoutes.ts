@@ -6,7 +6,8 @@ import type { PublishedContent } from './publishedContent';
 const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
 export function registerContentRoutes(app: FastifyInstance, getContent: () => PublishedContent): void {
-  app.get('/content/version', (_request, reply) => {
+  // The route logs nothing, so it skips the child logger that Fastify creates for each request.
+  app.get('/content/version', { childLoggerFactory: (logger) => logger }, (_request, reply) => {
     reply.type(JSON_CONTENT_TYPE).header('cache-control', 'no-cache').send(getContent().versionBody);
   });
 

@@ -27,10 +27,10 @@ function formatLevelChange({ levelBefore, levelAfter }: SessionAnswer): string {
 function Verdict({ answer, isCorrect }: { answer: SessionAnswer; isCorrect: boolean }): ReactNode {
   return (
     <Row isSpread>
-      <Text variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
+      <Text maxFontSizeMultiplier={1.3} variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
         {isCorrect ? 'Richtig' : 'Leider falsch'}
       </Text>
-      <Text variant="secondary" color="textSecondary" isTabular>
+      <Text variant="secondary" color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
         {formatLevelChange(answer)}
       </Text>
     </Row>

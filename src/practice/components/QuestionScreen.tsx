@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { isStepCorrect, type SessionStep } from '../session';
+import type { SessionStep } from '../session';
 import { FeedbackFooter } from './FeedbackFooter';
 import { StepContent } from './StepContent';
 
@@ -43,7 +43,7 @@ export function QuestionScreen({
 
   /** Runs when the footer appears and shrinks the viewport. */
   function revealCorrectOption({ nativeEvent }: LayoutChangeEvent): void {
-    if (!answer || isStepCorrect(step) || !contentRef.current) return;
+    if (!answer || !contentRef.current) return;
     const viewportHeight = nativeEvent.layout.height;
     correctOptionRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const offsetToShowBottom = top + height + spacing.lg - viewportHeight;
