@@ -70,7 +70,7 @@ function getToleranceLabels(field: Field): string[] {
 
 /** The tolerance as stated to the learner, or undefined if all fields are choices. */
 export function describeTolerance(fields: Field[]): string | undefined {
-  if (fields.every((field) => field.kind === 'number' && field.tolerance === 0)) return 'Aufs Grad genau';
+  if (fields.every((field) => field.kind === 'number' && field.tolerance === 0)) return 'Gradgenau';
   const labels = uniq(fields.flatMap(getToleranceLabels)).map((label) => `±${label}`);
   return labels.length > 0 ? `Toleranz ${labels.join(' und ')}` : undefined;
 }

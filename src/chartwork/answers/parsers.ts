@@ -78,7 +78,7 @@ function parseCoordinate(input: string, format: CoordinateFormat): ParseResult {
   const separator = `(?: ?${DEGREE_UNIT} ?| ?- ?| )`;
   const match = matchInput(input, String.raw`([nsewo])? ?(\d{1,3})${separator}${DECIMAL} ?'? ?([nsewo])?`);
   if (!match || (match[1] && match[4])) {
-    return { hint: `Tippe Grad und Minuten so: ${format.example}` };
+    return { hint: `Gib Grad und Minuten so ein: ${format.example}` };
   }
   const hemisphere = match[1] ?? match[4] ?? '';
   const isNegative = hemisphere === format.negativeLetter;

@@ -48,7 +48,7 @@ function explainBorderScales({ latitude, longitude }: Position): string {
 export function createReadPositionPart({ start, departureMinutes }: Voyage, situation: string): TaskPart {
   return {
     title: 'Position ablesen',
-    prompt: `${situation} Lies Breite und Länge am Kartenrand ab und tippe Grad und Minuten mit Leerzeichen.`,
+    prompt: `${situation} Lies Breite und Länge am Kartenrand ab. Trenne Grad und Minuten mit Leerzeichen.`,
     fields: createPositionFields(start, TOLERANCES.readPositionMinutes),
     solutionSteps: [explainBorderScales(start)],
     articleId: POSITION_ARTICLE_ID,
@@ -81,7 +81,7 @@ export function createDeadReckoningPart(voyage: Voyage, { elapsedMinutes, positi
     solutionSteps: [
       explainElapsedTime(departureMinutes, elapsedMinutes),
       explainDistanceRun(speedKn, elapsedMinutes),
-      `Trage diese Distanz vom Start aus auf der Kurslinie ab. Dort liest du ${formatPosition(position)}.`,
+      `Trage diese Distanz vom Start aus auf der Kurslinie ab. Dort liest du ${formatPosition(position)} ab.`,
     ],
     articleId: DEAD_RECKONING_ARTICLE_ID,
     focus: [voyage.start, voyage.destination.position],

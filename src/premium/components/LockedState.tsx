@@ -14,7 +14,7 @@ const LOCKED_TEXTS: Record<Resource['kind'], { title: string; message: string }>
   },
   sheet: {
     title: 'Dieser Bogen gehört zu Premium',
-    message: `Bogen ${FREE_SHEET_NUMBER} kannst du gratis schreiben, so oft du willst.`,
+    message: `Bogen ${FREE_SHEET_NUMBER} kannst du gratis schreiben, sooft du willst.`,
   },
   search: { title: 'Die Suche gehört zu Premium', message: 'Damit findest du jede Frage und jeden Artikel sofort.' },
 };

@@ -26,7 +26,7 @@ export function SearchResultList({ query, onSelectQuery }: SearchResultListProps
       <SearchPrompt
         icon="telescope"
         title="Nichts gefunden"
-        message={`Zu „${query}“ passt keine Frage und kein Artikel. Versuche ein kürzeres oder anderes Wort.`}
+        message={`Zu „${query}“ passt keine Frage und kein Artikel. Versuch es mit einem kürzeren oder anderen Wort.`}
         onSelectQuery={onSelectQuery}
       />
     );

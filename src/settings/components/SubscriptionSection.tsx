@@ -22,7 +22,7 @@ function describePremium({ expiresAt, isExpiryEstimated }: CachedEntitlement, no
 
 function describeFreeTier({ premium, isPending }: CachedEntitlement): string {
   if (isPending) return OUTCOME_NOTICES.pending.title;
-  if (premium) return 'Wir konnten dein Abo nicht prüfen. Geh bitte online';
+  if (premium) return 'Wir konnten dein Abo nicht prüfen. Geh bitte online.';
   return 'Du nutzt Seeklar gratis';
 }
 

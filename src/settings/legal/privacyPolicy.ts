@@ -19,7 +19,7 @@ export function getPrivacyPolicy(operator: Operator): LegalDocument {
         heading: 'Auf deinem Gerät',
         paragraphs: [
           'Lernstand, Prüfungsergebnisse, Merkliste, Einstellungen und der Status deines Abos liegen auf deinem Gerät. Wir erhalten sie nicht. Wenn du dein Gerät sicherst, sind sie Teil dieser Sicherung.',
-          'Die Erinnerung plant dein Gerät selbst. Dafür wird nichts übertragen.',
+          'Dein Gerät plant die Erinnerung selbst. Dafür wird nichts übertragen.',
         ],
       },
       {
@@ -39,13 +39,13 @@ export function getPrivacyPolicy(operator: Operator): LegalDocument {
       {
         heading: 'Premium',
         paragraphs: [
-          `Kauf und Zahlung wickelt ${company} nach eigenen Datenschutzregeln ab. Die App fragt ${inStore} den Preis ab und regelmäßig, ob dein Abo aktiv ist (Art. 6 Abs. 1 Buchst. b DSGVO). An unseren Server geht davon nichts.`,
+          `Kauf und Zahlung wickelt ${company} nach eigenen Datenschutzregeln ab. Die App fragt ${inStore} den Preis ab und prüft dort regelmäßig, ob dein Abo aktiv ist (Art. 6 Abs. 1 Buchst. b DSGVO). An unseren Server geht davon nichts.`,
         ],
       },
       {
         heading: 'Deine Rechte',
         paragraphs: [
-          'Du kannst Auskunft, Berichtigung, Löschung, Einschränkung und Übertragung deiner Daten verlangen und der Verarbeitung widersprechen. Außerdem kannst du dich bei einer Datenschutzaufsichtsbehörde beschweren.',
+          'Du kannst Auskunft über deine Daten sowie ihre Berichtigung, Löschung und Übertragung verlangen. Du kannst ihre Verarbeitung einschränken lassen oder ihr widersprechen. Außerdem kannst du dich bei einer Datenschutzaufsichtsbehörde beschweren.',
         ],
       },
       { heading: 'Verantwortlich', paragraphs: [`${formatPostalAddress(operator)}\n${operator.email}`] },
