@@ -12,8 +12,8 @@
   correct: Auf die Seite, auf die der Wind gerade trifft.
   distractors:
     - Auf die Seite, die im Windschatten liegt.
-    - Auf die rechte Seite, zum Bug gesehen.
-    - Auf die linke Seite, zum Bug gesehen.
+    - Auf die rechte Seite, mit Blick zum Bug.
+    - Auf die linke Seite, mit Blick zum Bug.
   explanation: Luv ist die Seite, auf die der Wind trifft. Sie richtet sich allein nach dem Wind und kann deshalb an Backbord oder an Steuerbord liegen.
 
 - number: 9

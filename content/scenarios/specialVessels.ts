@@ -67,7 +67,7 @@ export const specialVessels: ScenarioDefinition = {
         COASTER_SCALE,
       ),
       dayShapes: scaleSignals(stackDayShapes(cargoShip.signalStack, ['flagB']), COASTER_SCALE),
-      rule: 'Ein einzelnes rotes Rundumlicht zu den Fahrtlichtern warnt vor gefährlicher Ladung: Bleib weit weg.',
+      rule: 'Ein rotes Rundumlicht zusätzlich zu den Fahrtlichtern warnt vor gefährlicher Ladung: Bleib weit weg.',
       dayRule: 'Am Tag weht die rote Flagge B.',
       wikiId: 'special-vessels',
       distractorIds: ['not-under-command-making-way', 'constrained-by-draught', 'aground-under-50'],
