@@ -2,8 +2,7 @@ import { BillingError, type BillingErrorCode, type StoreEntitlement } from '@/se
 import { isOnline } from '@/services/connectivity';
 import type { Services } from '@/services/services';
 
-import { cacheEntitlement } from './hooks/useEntitlement';
-import { verifyEntitlement } from './verification';
+import { cachePurchaseResult, verifyEntitlement } from './verification';
 
 export type StoreAction = 'subscribe' | 'restore' | 'manage';
 export type StoreOutcome = BillingErrorCode | 'premium' | 'pending' | 'nothingToRestore';
@@ -28,7 +27,7 @@ export async function runStoreAction(
       return undefined;
     }
     const entitlement = await services.billing[action]();
-    cacheEntitlement(entitlement, services.clock.getCurrentTime());
+    cachePurchaseResult(entitlement, services.clock.getCurrentTime());
     return getOutcome(action, entitlement);
   } catch (error) {
     return error instanceof BillingError ? error.code : 'failed';

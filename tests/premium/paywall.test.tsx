@@ -104,7 +104,7 @@ describe('paywall', () => {
     expect(screen.queryByText('Abonnieren')).toBeNull();
   });
 
-  it('gives up on a price that takes more than 15 seconds', async () => {
+  it('times out the price request after 15 seconds', async () => {
     await openPaywall({ billingDelayMs: 60_000 });
     await advanceTime(15_000);
 
