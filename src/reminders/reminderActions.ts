@@ -1,4 +1,4 @@
-import { updatePreferences } from '@/preferences/hooks/usePreferences';
+import { getPreferences, updatePreferences } from '@/preferences/hooks/usePreferences';
 import type { Services } from '@/services/services';
 
 import { type ReminderProblem, setReminderProblem } from './hooks/useReminderProblem';
@@ -12,7 +12,8 @@ export function disableReminder(problem?: ReminderProblem): void {
 export function applyPermission(isGranted: boolean): void {
   if (!isGranted) return disableReminder('permissionDenied');
   setReminderProblem(undefined);
-  updatePreferences({ reminderEnabled: true });
+  // This runs at each launch and return to the foreground, where an update would re-render the app and write storage.
+  if (!getPreferences().reminderEnabled) updatePreferences({ reminderEnabled: true });
 }
 
 /** The only caller of the permission prompt. Resolves to whether the reminder is on. */

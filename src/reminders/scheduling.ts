@@ -39,14 +39,19 @@ async function reconcileSchedule({ reminders, clock }: SchedulingServices): Prom
   await reminders.replaceSchedule(reminderEnabled ? planReminders(reminderTime, isGoalReached(now), now) : []);
 }
 
-/** Keeps the scheduled notifications in step with settings, progress and permission. Returns a stop function. */
+/** Synchronises the scheduled notifications with settings, progress and permission. Returns a stop function. */
 export function startReminderScheduling(services: SchedulingServices): () => void {
   const mutex = new Mutex();
   let scheduleKey: string;
+  let isUpdateQueued = false;
 
   async function updateSchedule(): Promise<void> {
     scheduleKey = getScheduleKey(services.clock.getCurrentTime());
+    // A queued update reads the state when it starts, so it covers this change too.
+    if (isUpdateQueued) return;
+    isUpdateQueued = true;
     await mutex.acquire();
+    isUpdateQueued = false;
     await reconcileSchedule(services).catch(() => {
       if (getPreferences().reminderEnabled) setReminderProblem('schedulingFailed');
     });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { lightFormat } from 'date-fns';
+import { delay } from 'es-toolkit';
 
-import { preferencesStore } from '@/preferences/hooks/usePreferences';
+import { getPreferences, preferencesStore } from '@/preferences/hooks/usePreferences';
 
 import { advanceTime, createLearnerServices, launchApp, pressButton, pressElement } from '../support/app';
 import { returnToForeground } from '../support/foreground';
@@ -93,6 +94,14 @@ describe('permission', () => {
     expect(getNextReminder(services)).toBe('2027-03-10 18:00');
   });
 
+  it('leaves the preferences unchanged when it is still granted on return to the foreground', async () => {
+    await launchApp('/', createRemindedServices());
+    const preferences = getPreferences();
+    await returnToForeground();
+
+    expect(getPreferences()).toBe(preferences);
+  });
+
   it('stores the reminder as off and keeps its time when it is revoked', async () => {
     const services = await launchApp('/', createRemindedServices());
     services.reminders.state.deniesNotifications = true;
@@ -137,6 +146,16 @@ describe('schedule', () => {
     await pressButton('Stunde verringern');
 
     expect(getNextReminder(services)).toBe('2027-03-10 18:30');
+  });
+
+  it('is replaced once for all changes during a running replacement', async () => {
+    const { reminders } = await launchApp('/settings', createRemindedServices());
+    const replaceSchedule = jest.spyOn(reminders, 'replaceSchedule').mockImplementationOnce(() => delay(5000));
+    await pressButton('Uhrzeit, 19:30 Uhr');
+    for (let tapCount = 0; tapCount < 4; tapCount++) await pressButton('Stunde verringern');
+    await advanceTime(5000);
+
+    expect(replaceSchedule.mock.calls.map(([[{ date }]]) => lightFormat(date, 'HH:mm'))).toEqual(['18:30', '15:30']);
   });
 
   it('is empty after the reminder is turned off', async () => {
