@@ -2,12 +2,15 @@ import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 
 import { type Annotation, findAnnotationIndex, findSnapTarget, getVertices, moveVertex } from '../chart/annotations';
-import { clampToChart } from '../chart/projection';
+import { getPointDistance } from '../chart/geometry';
+import { clampToChart, projectPosition } from '../chart/projection';
 import type { Position } from '../navigation/rhumbLine';
 
 // Screen points.
 const TAP_RADIUS = 20;
 const DRAG_SNAP_RADIUS = 10;
+/** A shorter line is the result of a double tap. */
+const MIN_LINE_LENGTH = 8;
 
 /** What the next tap on the chart places. */
 export type Placement = { tool: 'marker' } | { tool: 'line'; start?: Position };
@@ -25,6 +28,10 @@ export type ChartTools = {
   deleteSelection: () => void;
   clearSelection: () => void;
 };
+
+function getScreenDistance(first: Position, second: Position, scale: number): number {
+  return getPointDistance(projectPosition(first), projectPosition(second)) * scale;
+}
 
 /** Editing state of the marker and line tools. `onChange` receives finished edits only. */
 export function useChartTools(
@@ -60,7 +67,9 @@ export function useChartTools(
     const position = target ?? clampToChart(tapPosition);
     if (placement.tool === 'marker') addAnnotation({ kind: 'marker', position });
     else if (!placement.start) setPlacement({ tool: 'line', start: position });
-    else if (position !== placement.start) addAnnotation({ kind: 'line', start: placement.start, end: position });
+    else if (getScreenDistance(placement.start, position, scale) >= MIN_LINE_LENGTH) {
+      addAnnotation({ kind: 'line', start: placement.start, end: position });
+    }
   }
 
   function dragVertex(vertexIndex: number, position: Position, scale: number, isFinal: boolean): void {
