@@ -1,19 +1,21 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import germanPatterns from 'hyphen/patterns/de-1996';
+
+import { buildLicenceNotices } from '../licences/buildLicenceNotices';
+import { readLicensedWorks } from '../licences/licensedWorks';
 import { buildBundle } from './buildBundle';
+import { compressPatterns } from './compressPatterns';
 import { readContentSources } from './sources';
+import { writeAsset } from './writeAsset';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '..');
-const BUNDLE_PATH = path.join(CONTENT_DIRECTORY, '..', 'assets', 'content', 'bundle.json');
 
 try {
   const bundle = buildBundle(readContentSources(CONTENT_DIRECTORY));
-  mkdirSync(path.dirname(BUNDLE_PATH), { recursive: true });
-  // A running bundler must never read a partial file.
-  const temporaryPath = `${BUNDLE_PATH}.${process.pid}.tmp`;
-  writeFileSync(temporaryPath, JSON.stringify(bundle));
-  renameSync(temporaryPath, BUNDLE_PATH);
+  writeAsset('bundle.json', bundle);
+  writeAsset('hyphenation.json', compressPatterns(germanPatterns));
+  writeAsset('licences.json', buildLicenceNotices(readLicensedWorks()));
   console.log(
     `Built content version ${bundle.contentVersion}, ${bundle.edition} edition: ` +
       `${bundle.questions.length} questions, ${bundle.wikiArticles.length} articles.`,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useIsCompactLayout } from './compactLayout';
-import { hyphenateCompounds } from './hyphenation';
+import { hyphenateChildren } from './hyphenation';
 import { spaceSignalSymbols } from './signalSpacing';
 import { useColors } from './theme';
 import { type ColorRole, typography } from './tokens';
@@ -31,7 +31,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
-  const isHyphenated = useIsCompactLayout() && typeof children === 'string';
+  const isHyphenated = useIsCompactLayout();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -45,7 +45,7 @@ export function Text({
       ]}
       {...props}
     >
-      {spaceSignalSymbols(isHyphenated ? hyphenateCompounds(children) : children)}
+      {spaceSignalSymbols(isHyphenated ? hyphenateChildren(children) : children)}
     </NativeText>
   );
 }

@@ -1,61 +1,43 @@
+import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
+import createHyphenator, { type HyphenationFunctionSync } from 'hyphen';
+import { Children, type ReactNode } from 'react';
+
+import { loadGermanPatterns } from './hyphenationPatterns';
+
 const SOFT_HYPHEN = '\u00AD';
 
-/** Leading parts of the compounds that are wider than a line at 200 % text on 320 points. */
-const COMPOUND_PREFIXES = [
-  'Arbeits',
-  'Aufsichts',
-  'Besteck',
-  'Ausweich',
-  'Betriebs',
-  'Boots',
-  'Datenschutz',
-  'Einge',
-  'Feucht',
-  'Führer',
-  'Gefahren',
-  'Gleichtakt',
-  'Gleichtakt',
-  'Karten',
-  'Kardinal',
-  'Kompass',
-  'Magnet',
-  'Manövrier',
-  'Maschinen',
-  'Massen',
-  'Motoren',
-  'Motor',
-  'Polizei',
-  'schief',
-  'Schifffahrts',
-  'Schlepp',
-  'Schwach',
-  'See',
-  'Sicht',
-  'Signal',
-  'Sportboot',
-  'System',
-  'Theorie',
-  'Tiefgang',
-  'unter',
-  'unüber',
-  'Verbots',
-  'Verkehrs',
-  'Veröffent',
-  'Wasser',
-  'Werbe',
-  'wieder',
-  'zurück',
-];
+/** Shorter words fit the narrowest text column at 200 % text on 320 points. */
+const LONG_WORD_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿ\u00AD]{9,}/g;
+/** In a mail or web address, a hyphen would read as part of the address. */
+const ADDRESS_PATTERN = /\w@\w|www\.|:\/\//;
 
-/** Word endings with a linking s, which always mark the joint of a compound. */
-const LINKING_ENDINGS = ['ungs', 'heits', 'keits', 'schafts', 'ions'];
+const getHyphenator = once(() => createHyphenator(loadGermanPatterns()) as HyphenationFunctionSync);
 
-const COMPOUND_PREFIX_PATTERN = new RegExp(
-  `(${[...COMPOUND_PREFIXES, ...LINKING_ENDINGS].join('|')})(?=[a-zäöüß]{5})`,
-  'gi',
-);
+const hyphenateWord = memoize((word: string) => (word.includes(SOFT_HYPHEN) ? word : getHyphenator()(word)));
 
-/** Inserts soft hyphens into long compounds. iOS has no automatic hyphenation and would break them at any letter. */
-export function hyphenateCompounds(text: string): string {
-  return text.replace(COMPOUND_PREFIX_PATTERN, `$1${SOFT_HYPHEN}`);
+/** Inserts soft hyphens into long German words. iOS has no automatic hyphenation and would break them at any letter. */
+export function hyphenateText(text: string): string {
+  return text.replace(/\S+/g, (token) =>
+    ADDRESS_PATTERN.test(token) ? token : token.replace(LONG_WORD_PATTERN, hyphenateWord),
+  );
+}
+
+/** Hyphenates the string children. A nested `Text` hyphenates its own. */
+export function hyphenateChildren(children: ReactNode): ReactNode {
+  return Children.map(children, (child) => (typeof child === 'string' ? hyphenateText(child) : child));
+}
+
+/** Splits `text` into characters, each with the soft hyphen that follows it. */
+function splitCharacters(text: string): string[] {
+  return text.match(/[^\u00AD]\u00AD?/g) ?? [];
+}
+
+/** Hyphenates `segments` as one text, because a word can span several. */
+export function hyphenateSegments<Segment extends { text: string }>(segments: Segment[]): Segment[] {
+  const characters = splitCharacters(hyphenateText(segments.map(({ text }) => text).join('')));
+  return segments.map((segment) => ({
+    ...segment,
+    text: characters.splice(0, splitCharacters(segment.text).length).join(''),
+  }));
 }

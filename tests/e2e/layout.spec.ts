@@ -17,6 +17,6 @@ test('a list row hyphenates a long compound at 200 % text', async ({ page }) => 
   await emulateFontScale(page, 2);
 
   expect(await page.getByRole('button', { name: 'Kauf wiederherstellen' }).textContent()).toContain(
-    'Kauf wieder\u00ADherstellen',
+    'Kauf wie\u00ADder\u00ADher\u00ADstel\u00ADlen',
   );
 });

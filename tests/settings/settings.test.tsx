@@ -117,6 +117,34 @@ describe('reset', () => {
   });
 });
 
+describe('licences', () => {
+  it('lists a font with its licence', async () => {
+    await launchApp('/settings/sources');
+    await pressButton(/^Lizenzen/);
+
+    expect(screen.getByRole('button', { name: 'Inter, OFL-1.1' })).toBeVisible();
+  });
+
+  it('shows the copyright after a tap on a row', async () => {
+    await launchApp('/settings/licences');
+    await pressButton('Deutsche Trennmuster, MIT');
+
+    expect(screen.getByText(/^Copyright .* Werner Lemberg/)).toBeVisible();
+  });
+
+  it('shows the licence text of a scoped package', async () => {
+    await launchApp('/settings/licence?id=%40ungap%2Fstructured-clone');
+
+    expect(screen.getByText(/^THE SOFTWARE IS PROVIDED "AS IS".*PERFORMANCE OF THIS SOFTWARE\.$/)).toBeVisible();
+  });
+
+  it('reports an unknown package', async () => {
+    await launchApp('/settings/licence?id=unknown');
+
+    expect(screen.getByText('Diese Lizenz gibt es nicht')).toBeVisible();
+  });
+});
+
 describe('about', () => {
   it.each([
     ['training', 'Übungsfassung'],

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
-import { hyphenateCompounds } from '@/ui/hyphenation';
 import { Text } from '@/ui/Text';
 
 import { getStorePhrases } from '../storePhrases';
@@ -18,7 +17,6 @@ export function SubscriptionTerms(): ReactNode {
       <View style={styles.links}>
         <Button
           label="Nutzungsbedingungen"
-          shortLabel={hyphenateCompounds('Nutzungsbedingungen')}
           variant="plain"
           isCompact
           style={styles.link}

@@ -5,7 +5,7 @@ import type { Question, WikiArticle } from '@/content/schema';
 import { QuestionRow } from '@/questions/components/QuestionRow';
 import { openArticle } from '@/questions/questionLinks';
 import { useIsCompactLayout } from '@/ui/compactLayout';
-import { hyphenateCompounds } from '@/ui/hyphenation';
+import { hyphenateSegments } from '@/ui/hyphenation';
 import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
 import { ThumbnailRow } from '@/ui/ThumbnailRow';
@@ -18,17 +18,15 @@ type HighlightedTextProps = Pick<ComponentProps<typeof Text>, 'variant' | 'color
 
 function HighlightedText({ segments, ...textProps }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
-  // Text hyphenates only a single string.
-  const isCompact = useIsCompactLayout();
+  // Text would hyphenate the matched and the unmatched part of a word as two words.
+  const displayedSegments = useIsCompactLayout() ? hyphenateSegments(segments) : segments;
   return (
     <Text {...textProps}>
-      {segments.map(({ text, isMatch }, index) =>
+      {displayedSegments.map(({ text, isMatch }, index) =>
         isMatch ? (
           <Text {...textProps} key={index} testID="search-match" style={styles.match}>
             {text}
           </Text>
-        ) : isCompact ? (
-          hyphenateCompounds(text)
         ) : (
           text
         ),

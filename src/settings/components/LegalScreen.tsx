@@ -8,7 +8,9 @@ import { Text } from '@/ui/Text';
 
 import type { LegalDocument } from '../legal/legalDocument';
 
-export function LegalScreen({ document }: { document: LegalDocument }): ReactNode {
+type LegalScreenProps = { document: LegalDocument; children?: ReactNode };
+
+export function LegalScreen({ document, children }: LegalScreenProps): ReactNode {
   // The paywall sets this parameter, because iOS presents every screen above a sheet as a sheet.
   const isSheet = useLocalSearchParams().presentation === 'sheet';
   return (
@@ -26,6 +28,7 @@ export function LegalScreen({ document }: { document: LegalDocument }): ReactNod
           ))}
         </Card>
       ))}
+      {children}
     </Screen>
   );
 }

@@ -8,15 +8,6 @@ const WORDING_BY_EDITION: Record<ContentBundle['edition'], string> = {
     'Du nutzt die Übungsfassung: Jede Frage prüft denselben Stoff wie die amtliche Frage mit dieser Nummer, ist aber eigens formuliert. In der Prüfung ist der Wortlaut ein anderer.',
 };
 
-const MIT_LIBRARIES = [
-  'React und React Native (Meta Platforms)',
-  'Expo (650 Industries)',
-  'Gesture Handler, Reanimated, Screens und Worklets (Software Mansion)',
-  'Async Storage, NetInfo, Safe Area Context, SVG und Markdown Display für React Native',
-  'three.js und React Three Fiber',
-  'date-fns, es-toolkit, markdown-it, MiniSearch, pure-rand, Valtio und Zod',
-];
-
 export function getSources(edition: ContentBundle['edition']): LegalDocument {
   return {
     title: 'Quellen und Lizenzen',
@@ -29,11 +20,6 @@ export function getSources(edition: ContentBundle['edition']): LegalDocument {
           'Erklärungen, Wiki, Zeichnungen und die Übungskarte sind für Seeklar entstanden und nicht amtlich.',
         ],
       },
-      {
-        heading: 'Schrift und Symbole',
-        paragraphs: ['Inter: © The Inter Project Authors, SIL Open Font License 1.1', 'Ionicons: © Ionic, MIT-Lizenz'],
-      },
-      { heading: 'Software unter MIT-Lizenz', paragraphs: MIT_LIBRARIES },
     ],
   };
 }

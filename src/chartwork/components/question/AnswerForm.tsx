@@ -96,8 +96,7 @@ export function AnswerForm({
         onContentSizeChange={revealActiveField}
       >
         <Text variant="answer">
-          {/* Text hyphenates only a single string. */}
-          <Text variant="answer">{prompt}</Text>
+          {prompt}
           {tolerance !== undefined && (
             <Text variant="secondary" color="textSecondary">
               {` ${tolerance}.`}

@@ -1,0 +1,1 @@
+export { LicenceListScreen as default } from '@/settings/components/LicenceListScreen';
