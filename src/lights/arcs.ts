@@ -1,22 +1,12 @@
 import type { Light } from '@/content/scenarioSchema';
+import { getAngleDifference } from '@/services/angles';
 
 /** "Funkellicht": the collision rules require at least 120 flashes a minute. */
 const FLASH_PERIOD_SECONDS = 0.5;
 
-/** The equivalent angle in [0, 360). */
-export function normaliseBearing(bearingDeg: number): number {
-  return ((bearingDeg % 360) + 360) % 360;
-}
-
-/** The smaller angle between two bearings, from 0 to 180. */
-export function getBearingDifference(firstDeg: number, secondDeg: number): number {
-  const differenceDeg = normaliseBearing(firstDeg - secondDeg);
-  return Math.min(differenceDeg, 360 - differenceDeg);
-}
-
 /** Whether an observer at `bearingDeg`, clockwise from the bow, is within the arc. Both limits are inclusive. */
 export function isLightVisible(light: Pick<Light, 'arcDeg' | 'arcCenterDeg'>, bearingDeg: number): boolean {
-  return getBearingDifference(bearingDeg, light.arcCenterDeg) <= light.arcDeg / 2;
+  return getAngleDifference(bearingDeg, light.arcCenterDeg) <= light.arcDeg / 2;
 }
 
 export function getVisibleLights(lights: Light[], bearingDeg: number): Light[] {

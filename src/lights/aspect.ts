@@ -1,4 +1,4 @@
-import { getBearingDifference, normaliseBearing } from './arcs';
+import { getAngleDifference, normalizeAngle } from '@/services/angles';
 
 const ROTATION_STEP_DEG = 45;
 const BOW_SNAP_DEG = 4;
@@ -6,10 +6,10 @@ const BOW_SNAP_BLEND_DEG = 12;
 
 /** German name of the side that an observer at `bearingDeg` sees. The abeam sector ends with the sidelight's arc. */
 export function getAspectName(bearingDeg: number): string {
-  const angleFromBowDeg = getBearingDifference(bearingDeg, 0);
+  const angleFromBowDeg = getAngleDifference(bearingDeg, 0);
   if (angleFromBowDeg === 0) return 'Von vorn';
   if (angleFromBowDeg >= 170) return 'Von achtern';
-  const side = normaliseBearing(bearingDeg) < 180 ? 'Steuerbord' : 'Backbord';
+  const side = normalizeAngle(bearingDeg) < 180 ? 'Steuerbord' : 'Backbord';
   if (angleFromBowDeg < 67.5) return `${side} vorn`;
   return angleFromBowDeg <= 112.5 ? `${side} querab` : `${side} achtern`;
 }
@@ -19,12 +19,12 @@ export function getAspectName(bearingDeg: number): string {
  * cannot hit, so angles within BOW_SNAP_DEG map to 0 and the mapping rejoins the identity without a jump.
  */
 export function snapBearingToBow(angleDeg: number): number {
-  const bearingDeg = normaliseBearing(angleDeg);
-  const angleFromBowDeg = getBearingDifference(bearingDeg, 0);
+  const bearingDeg = normalizeAngle(angleDeg);
+  const angleFromBowDeg = getAngleDifference(bearingDeg, 0);
   if (angleFromBowDeg >= BOW_SNAP_BLEND_DEG) return bearingDeg;
   const blend = Math.max(0, angleFromBowDeg - BOW_SNAP_DEG) / (BOW_SNAP_BLEND_DEG - BOW_SNAP_DEG);
   const snappedDeg = blend * BOW_SNAP_BLEND_DEG;
-  return normaliseBearing(bearingDeg < 180 ? snappedDeg : -snappedDeg);
+  return normalizeAngle(bearingDeg < 180 ? snappedDeg : -snappedDeg);
 }
 
 /** The next multiple of 45 degrees, clockwise for `direction` 1. Not normalised, so an animation takes the short way. */

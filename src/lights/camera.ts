@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
 import type { HullKind, Position } from '@/content/scenarioSchema';
+import { toRadians } from '@/services/angles';
 
 import { HULL_DIMENSIONS } from './hullDimensions';
 
@@ -68,8 +69,8 @@ export function getCamera(hull: HullKind, bearingDeg: number, viewport: Viewport
   const sternX = Math.min(...bodies.map((body) => body.sternX));
   const length = bowX - sternX;
   const distance = DISTANCE_PER_VESSEL_SIZE * Math.max(length, ...masts.map((mast) => mast.topY * 1.6));
-  const cos = Math.cos((bearingDeg * Math.PI) / 180);
-  const sin = Math.sin((bearingDeg * Math.PI) / 180);
+  const cos = Math.cos(toRadians(bearingDeg));
+  const sin = Math.sin(toRadians(bearingDeg));
 
   const unitCamera: Camera = {
     eye: [(bowX + sternX) / 2 + distance * cos, distance * EYE_HEIGHT_PER_DISTANCE, distance * sin],

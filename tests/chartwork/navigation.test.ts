@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { getAngleDifference } from '@/chartwork/navigation/angles';
 import { convertFromCompass, convertFromTrue, getVariationMinutes } from '@/chartwork/navigation/compass';
 import {
   formatAngle,
@@ -10,6 +9,7 @@ import {
   formatLongitude,
 } from '@/chartwork/navigation/formatting';
 import { getCrossFix, getDestination, getDistance, getTrueCourse } from '@/chartwork/navigation/rhumbLine';
+import { getAngleDifference } from '@/services/angles';
 
 const OPTIONS = { seed: 1 };
 const ORIGIN = { latitude: 54.5, longitude: 6.4 };

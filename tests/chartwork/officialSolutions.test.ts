@@ -1,8 +1,8 @@
 // Figures from the 15 navigation tasks of the official catalogue (ELWIS, 1 August 2023), by task number.
-import { getAngleDifference, roundAngle } from '@/chartwork/navigation/angles';
 import { convertFromCompass, convertFromTrue } from '@/chartwork/navigation/compass';
 import { getCrossFix, getDestination, getDistance, getTrueCourse } from '@/chartwork/navigation/rhumbLine';
 import { getDistanceRun, getDurationMinutes, getSpeed } from '@/chartwork/navigation/speedTimeDistance';
+import { getAngleDifference, roundAngle } from '@/services/angles';
 
 function toPosition([latitudeDeg, latitudeMinutes, longitudeDeg, longitudeMinutes]) {
   return { latitude: latitudeDeg + latitudeMinutes / 60, longitude: longitudeDeg + longitudeMinutes / 60 };

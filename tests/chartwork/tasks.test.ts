@@ -4,12 +4,12 @@ import { range, uniq } from 'es-toolkit';
 
 import { areAllCorrect, formatExpected, gradeFields } from '@/chartwork/answers/grading';
 import { isNavigablePosition, isNavigableRoute } from '@/chartwork/chart/navigability';
-import { getAngleDifference } from '@/chartwork/navigation/angles';
 import { getDistance, getTrueCourse } from '@/chartwork/navigation/rhumbLine';
 import { getRevealedDrawings } from '@/chartwork/tasks/attempt';
 import { createDrill } from '@/chartwork/tasks/createDrill';
 import { createTask, getNextTaskSeed } from '@/chartwork/tasks/createTask';
 import { MAX_SEED } from '@/chartwork/tasks/random';
+import { getAngleDifference } from '@/services/angles';
 
 const tasks = [...range(400), MAX_SEED].map(createTask);
 const parts = tasks.flatMap((task) => task.parts);

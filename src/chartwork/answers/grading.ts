@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { getAngleDifference, roundAngle } from '@/services/angles';
+
 import type { Annotation } from '../chart/annotations';
-import { getAngleDifference, roundAngle } from '../navigation/angles';
 import { formatAngle, formatDistance, formatPosition } from '../navigation/formatting';
 import { getDistance, getTrueCourse } from '../navigation/rhumbLine';
 import { type ChoiceField, type Field, type LineField, type MarkerField, type NumberField, TOLERANCES } from './fields';

@@ -1,4 +1,5 @@
-import { getAngleDifference } from '../navigation/angles';
+import { getAngleDifference } from '@/services/angles';
+
 import {
   formatAngle,
   formatDistance,

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math/clamp';
 
-import { toRadians } from '../navigation/angles';
+import { toRadians } from '@/services/angles';
+
 import type { Point } from './projection';
 
 export function getPointDistance(first: Point, second: Point): number {

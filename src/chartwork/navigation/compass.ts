@@ -1,4 +1,4 @@
-import { normalizeAngle } from './angles';
+import { normalizeAngle } from '@/services/angles';
 
 /** Corrections in degrees; east is positive. */
 export type CompassError = {

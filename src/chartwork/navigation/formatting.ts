@@ -1,6 +1,7 @@
 import { round } from 'es-toolkit/math/round';
 
-import { roundAngle } from './angles';
+import { roundAngle } from '@/services/angles';
+
 import type { ChartedVariation } from './compass';
 import { MINUTES_PER_DEGREE, type Position } from './rhumbLine';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './speedTimeDistance';

@@ -1,4 +1,4 @@
-import { normalizeAngle, toDegrees, toRadians } from './angles';
+import { normalizeAngle, toDegrees, toRadians } from '@/services/angles';
 
 /** Decimal degrees; north and east are positive. */
 export type Position = {

@@ -1,7 +1,8 @@
 import { round } from 'es-toolkit/math/round';
 
+import { getReciprocal, roundAngle } from '@/services/angles';
+
 import { BUOYS } from '../chart/buoys';
-import { getReciprocal, roundAngle } from '../navigation/angles';
 import { formatTimeOfDay } from '../navigation/formatting';
 import { getDestination, getDistance, getTrueCourse } from '../navigation/rhumbLine';
 import {

@@ -1,7 +1,8 @@
 import { round } from 'es-toolkit/math/round';
 
+import { getReciprocal, roundAngle } from '@/services/angles';
+
 import { createNumberField, type Field, TOLERANCES } from '../answers/fields';
-import { getReciprocal, roundAngle } from '../navigation/angles';
 import { convertFromTrue } from '../navigation/compass';
 import {
   formatAngle,

@@ -2,12 +2,13 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { range } from 'es-toolkit/math/range';
 import { round } from 'es-toolkit/math/round';
 
+import { getAngleDifference, roundAngle } from '@/services/angles';
+
 import { CHARTED_POSITIONS } from '../chart/annotations';
 import { type Buoy, BUOYS } from '../chart/buoys';
 import { BUILDINGS, COMPASS_ROSE, LIGHTHOUSES } from '../chart/landmarks';
 import { isNavigablePosition, isNavigableRoute } from '../chart/navigability';
 import { createPosition } from '../chart/projection';
-import { getAngleDifference, roundAngle } from '../navigation/angles';
 import { type CompassError, getVariationMinutes } from '../navigation/compass';
 import {
   type Bearing,

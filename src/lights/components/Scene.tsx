@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { LightConfig } from '@/content/scenarioSchema';
 
 import type { Viewport } from '../camera';
-import { useIsInFront } from '../hooks/useIsInFront';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import type { Orbit } from '../hooks/useOrbit';
 import type { SceneCanvasProps } from '../scene/SceneCanvas';
 import { FlatScene } from './FlatScene';
@@ -23,7 +23,7 @@ type SceneProps = { config: LightConfig; viewport: Viewport; orbit: Orbit; isAns
 /** Fills its parent. The flat scene shows until GL is ready, and stays if GL fails or never starts. */
 export function Scene({ orbit, ...props }: SceneProps): ReactNode {
   const [glStatus, setGlStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
-  const isInFront = useIsInFront();
+  const isScreenVisible = useIsScreenVisible();
   const isMotionReduced = useReducedMotion();
   const { config, viewport, isDaylight } = props;
   return (
@@ -45,7 +45,7 @@ export function Scene({ orbit, ...props }: SceneProps): ReactNode {
                 {...props}
                 getLiveBearing={orbit.getLiveBearing}
                 isMotionReduced={isMotionReduced}
-                isRendering={isInFront}
+                isRendering={isScreenVisible}
                 onReady={() => setGlStatus('ready')}
                 onShaderError={() => setGlStatus('failed')}
               />

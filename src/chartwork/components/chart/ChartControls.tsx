@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getReciprocal } from '@/services/angles';
 import { Icon, type IconName } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -11,7 +12,6 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { MAX_SCALE, MIN_SCALE } from '../../chart/camera';
 import type { ChartTools } from '../../hooks/useChartTools';
-import { getReciprocal } from '../../navigation/angles';
 import { formatAngle, formatDistance } from '../../navigation/formatting';
 import { getDistance, getTrueCourse } from '../../navigation/rhumbLine';
 import { BORDER_THICKNESS } from './BorderScale';

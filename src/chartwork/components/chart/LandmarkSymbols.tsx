@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
+import { getReciprocal } from '@/services/angles';
+
 import { formatPoint, getPolarPoint } from '../../chart/geometry';
 import { type Building, formatLighthouse, type Lighthouse } from '../../chart/landmarks';
 import { CHART_UNITS_PER_NM, projectPosition } from '../../chart/projection';
-import { getReciprocal } from '../../navigation/angles';
 import { LightFlare } from './BuoySymbol';
 import { CHART_COLORS, SECTOR_COLORS } from './chartColors';
 import { ChartLabel } from './ChartSymbol';

@@ -8,7 +8,7 @@ function subscribeToAppState(listener: () => void): () => void {
 }
 
 /** False while another screen covers this one or the app is in the background. */
-export function useIsInFront(): boolean {
+export function useIsScreenVisible(): boolean {
   const isFocused = useIsFocused();
   const isInBackground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
   return isFocused && !isInBackground;
