@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { preferencesStore } from '@/preferences/hooks/usePreferences';
 
@@ -33,6 +34,17 @@ describe('onboarding', () => {
     await restartApp(services);
 
     expect(screen.getByText('Moin!')).toBeOnTheScreen();
+  });
+
+  it("returns to the previous step on Android's back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchApp('/', createTestServices());
+    await pressButton('Los geht’s');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByRole('button', { name: 'Los geht’s' })).toBeOnTheScreen();
   });
 
   it('comes before a deep link', async () => {

@@ -13,12 +13,38 @@ import {
   pressElement,
   restartApp,
 } from '../support/app';
+import { createFinishedAttempt } from '../support/attempts';
 import { createTestServices } from '../support/testServices';
 import { answerCurrentQuestion, basicIds, skipMinutes, startSheet } from './examSteps';
 
 function getOptionLabels() {
   return screen.getAllByRole('button', { name: /^[A-D]: / }).map((option) => option.props.accessibilityLabel);
 }
+
+describe('exam picker', () => {
+  it('shows the best result of a sheet', async () => {
+    const services = createLearnerServices();
+    const laterAttempt = createFinishedAttempt({ id: 'attempt-2', specificCorrect: 10, passed: false });
+    services.storage.seedStore(examHistoryStore, { attempts: [createFinishedAttempt(), laterAttempt] });
+    await launchApp('/exams', services);
+
+    expect(screen.getByRole('button', { name: 'Bogen 1, Bestanden, 25 von 30' })).toBeOnTheScreen();
+  });
+
+  it('opens the paywall for a locked sheet', async () => {
+    await launchApp('/exams');
+    await pressButton(/^Bogen 2,/);
+
+    expect(screen).toHavePathnameWithParams('/paywall?reason=sheet');
+  });
+
+  it('links the empty history to sheet 1', async () => {
+    await launchApp('/exams');
+    await pressButton('Mit Bogen 1 starten');
+
+    expect(screen).toHavePathname('/exam/sheet/1');
+  });
+});
 
 describe('exam run', () => {
   it('acceptance check 7: shows 23 questions and 50:00 without the basic part', async () => {

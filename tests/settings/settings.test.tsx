@@ -4,9 +4,11 @@ import { chartworkStore } from '@/chartwork/hooks/useChartwork';
 import { loadBundledContent } from '@/content/bundledContent';
 import { preferencesStore } from '@/preferences/hooks/usePreferences';
 import { entitlementStore } from '@/premium/hooks/useEntitlement';
+import { examHistoryStore } from '@/progress/hooks/useExamHistory';
 import { progressStore } from '@/progress/hooks/useProgress';
 
 import { createLearnerServices, launchApp, pressButton } from '../support/app';
+import { createFinishedAttempt } from '../support/attempts';
 import { createCard } from '../support/cards';
 import { setSwitch } from '../support/switches';
 
@@ -97,6 +99,16 @@ describe('reset', () => {
       cards: {},
       dailyLogs: { '2027-03-10': { answeredCount: 0, freeAnsweredCount: 7 } },
     });
+  });
+
+  it('clears the exam history', async () => {
+    const services = createLearnerServices();
+    services.storage.seedStore(examHistoryStore, { attempts: [createFinishedAttempt()] });
+    await launchApp('/settings', services);
+    await pressButton('Lernstand zurücksetzen');
+    await pressButton('Alles löschen');
+
+    expect(services.storage.readStore(examHistoryStore).attempts).toEqual([]);
   });
 
   it('clears the chartwork results', async () => {

@@ -2,11 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { acquireContentLock } from '@/content/contentLock';
 import { getCard } from '@/progress/cardBox';
+import { examHistoryStore } from '@/progress/hooks/useExamHistory';
 
 import { createNextBundle } from '../../../dev/backend/nextBundle';
 import { publishBundle } from '../../feedback/support/mockBackend';
 import { createMinimalBundle } from '../../server/support/fixtures';
 import { advanceTime, createLearnerServices, launchApp, pressButton, restartApp } from '../../support/app';
+import { createFinishedAttempt } from '../../support/attempts';
+import { createCard } from '../../support/cards';
 
 // 30 questions as version 7, and those plus S-96 as version 8.
 const VERSION_7 = createMinimalBundle();
@@ -79,4 +82,20 @@ describe('the card of a removed question', () => {
 
     expect(screen.getByText('1 von 31 sicher')).toBeOnTheScreen();
   });
+});
+
+it('keeps levels, bookmarks and attempts across an app update and a later content update', async () => {
+  const cards = { 'B-1': createCard({ level: 3, bookmarked: true }) };
+  const services = createLearnerServices({ isPremium: true, loadBundledContent: () => VERSION_7, progress: { cards } });
+  services.storage.seedStore(examHistoryStore, { attempts: [createFinishedAttempt()] });
+  await launchApp('/', services);
+
+  const updatedServices = { ...services, loadBundledContent: () => VERSION_8 };
+  await restartApp(updatedServices);
+  publishBundle(services.backend, createNextBundle(VERSION_8));
+  await restartApp(updatedServices);
+
+  expect(screen.getByText('1 von 32 sicher')).toBeOnTheScreen();
+  expect(screen.getByText('1 gemerkt')).toBeOnTheScreen();
+  expect(screen.getByText('1 von 1 bestanden')).toBeOnTheScreen();
 });
