@@ -25,7 +25,7 @@ async function sendDraft({ backend }: Pick<Services, 'backend'>, draft: Feedback
       result.status === 'accepted' ? { status: 'sent' } : { status: 'failed', rejectedField: result.field },
     );
   } catch {
-    // Without a verdict the draft stays queued. The server is idempotent on its id, so resending is safe.
+    // Without a result the draft stays queued. The server is idempotent on its id, so resending is safe.
   }
 }
 

@@ -12,7 +12,7 @@ export interface Backend {
   getContentVersion(): Promise<number>;
   /** Resolves to the unvalidated JSON text. On Android a lost connection truncates it without an error. */
   downloadContentBundle(maxBytes: number): Promise<string>;
-  /** Resolves only on a final verdict. After a rejected promise the same message can be sent again. */
+  /** Resolves only with the server's final result. After a rejected promise the same message can be sent again. */
   sendFeedback(message: FeedbackMessage): Promise<FeedbackResult>;
 }
 

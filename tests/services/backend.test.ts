@@ -97,7 +97,7 @@ describe('sendFeedback', () => {
     expect(await backend.sendFeedback(message)).toEqual({ status: 'rejected', field: 'text' });
   });
 
-  it.each([403, 404, 408, 429, 500, 503])('gives no verdict for %d', async (status) => {
+  it.each([403, 404, 408, 429, 500, 503])('rejects the promise for status %d', async (status) => {
     mockResponse(status, INVALID_INPUT_BODY);
 
     await expect(backend.sendFeedback(message)).rejects.toThrow(`Response has status ${status}, expected 200`);
@@ -109,7 +109,7 @@ describe('sendFeedback', () => {
     [200, '<h1>Login</h1>'],
     [200, '{}'],
     [200, '{"id":"another-id"}'],
-  ])('gives no verdict for %d with the foreign body %s', async (status, body) => {
+  ])('rejects the promise for status %d with the foreign body %s', async (status, body) => {
     mockResponse(status, body);
 
     await expect(backend.sendFeedback(message)).rejects.toThrow();
