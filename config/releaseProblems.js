@@ -1,19 +1,24 @@
 const { existsSync, readFileSync } = require('node:fs');
 
-const { z } = require('zod');
+const v = require('valibot');
 
-const nonBlankText = z.string().trim().min(1, 'expected text');
+const { createEmailSchema, createUrlSchema } = require('./settingSchemas');
+
+const nonBlankText = v.pipe(v.string(), v.trim(), v.nonEmpty('expected text'));
 
 /** Documented in .env.example. */
 const REQUIRED_SETTINGS = {
-  EXPO_PUBLIC_BACKEND_URL: z.url({ protocol: /^https$/, error: 'expected an https:// URL' }),
+  EXPO_PUBLIC_BACKEND_URL: createUrlSchema(/^https:\/\//i, 'expected an https:// URL'),
   // The characters that both stores accept.
-  EXPO_PUBLIC_SUBSCRIPTION_PRODUCT_ID: z.string().regex(/^[a-z0-9][a-z0-9._]*$/, 'expected only a-z, 0-9, "." and "_"'),
+  EXPO_PUBLIC_SUBSCRIPTION_PRODUCT_ID: v.pipe(
+    v.string(),
+    v.regex(/^[a-z0-9][a-z0-9._]*$/, 'expected only a-z, 0-9, "." and "_"'),
+  ),
   EXPO_PUBLIC_OPERATOR_NAME: nonBlankText,
   EXPO_PUBLIC_OPERATOR_ADDRESS: nonBlankText,
-  EXPO_PUBLIC_OPERATOR_EMAIL: z.email('expected an email address'),
+  EXPO_PUBLIC_OPERATOR_EMAIL: createEmailSchema('expected an email address'),
   EXPO_PUBLIC_OPERATOR_PHONE: nonBlankText,
-  BUILD_NUMBER: z.string().regex(/^[1-9]\d{0,8}$/, 'expected a positive integer'),
+  BUILD_NUMBER: v.pipe(v.string(), v.regex(/^[1-9]\d{0,8}$/, 'expected a positive integer')),
 };
 
 /**
@@ -24,8 +29,8 @@ function findSettingProblems(environment) {
   return Object.entries(REQUIRED_SETTINGS).flatMap(([name, schema]) => {
     const value = environment[name];
     if (!value) return [`${name} is missing`];
-    const { error } = schema.safeParse(value);
-    return error ? [`${name} is "${value}", ${error.issues[0].message}`] : [];
+    const { issues } = v.safeParse(schema, value);
+    return issues ? [`${name} is "${value}", ${issues[0].message}`] : [];
   });
 }
 

@@ -2,28 +2,32 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import matter from 'gray-matter';
+import * as v from 'valibot';
 import { parse as parseYaml } from 'yaml';
-import { z } from 'zod';
 
-const topicSourcesSchema = z.array(z.object({ id: z.string(), title: z.string(), articleIds: z.array(z.string()) }));
-const sheetSourcesSchema = z.array(z.object({ number: z.int(), basic: z.array(z.int()), specific: z.array(z.int()) }));
-const questionSourcesSchema = z.array(
-  z.strictObject({
-    number: z.int(),
+import { integerSchema } from '../../src/services/validation';
+
+const topicSourcesSchema = v.array(v.object({ id: v.string(), title: v.string(), articleIds: v.array(v.string()) }));
+const sheetSourcesSchema = v.array(
+  v.object({ number: integerSchema, basic: v.array(integerSchema), specific: v.array(integerSchema) }),
+);
+const questionSourcesSchema = v.array(
+  v.strictObject({
+    number: integerSchema,
     // The bundle schema validates these fields and reports errors by question id.
-    text: z.unknown(),
-    correct: z.unknown(),
-    distractors: z.array(z.unknown()),
-    explanation: z.unknown(),
-    soundSignal: z.unknown().optional(),
+    text: v.unknown(),
+    correct: v.unknown(),
+    distractors: v.array(v.unknown()),
+    explanation: v.unknown(),
+    soundSignal: v.optional(v.unknown()),
   }),
 );
-const officialImportSchema = z.object({
-  questions: z.array(z.object({ number: z.int(), text: z.string(), answers: z.array(z.string()) })),
+const officialImportSchema = v.object({
+  questions: v.array(v.object({ number: integerSchema, text: v.string(), answers: v.array(v.string()) })),
 });
 
-export type QuestionSource = z.infer<typeof questionSourcesSchema>[number];
-type OfficialQuestion = z.infer<typeof officialImportSchema>['questions'][number];
+export type QuestionSource = v.InferOutput<typeof questionSourcesSchema>[number];
+type OfficialQuestion = v.InferOutput<typeof officialImportSchema>['questions'][number];
 
 export type ArticleSource = {
   id: string;
@@ -35,8 +39,8 @@ export type ArticleSource = {
 
 export type ContentSources = {
   contentVersion: number;
-  topics: z.infer<typeof topicSourcesSchema>;
-  sheets: z.infer<typeof sheetSourcesSchema>;
+  topics: v.InferOutput<typeof topicSourcesSchema>;
+  sheets: v.InferOutput<typeof sheetSourcesSchema>;
   articles: ArticleSource[];
   /** SVG text by file name without the extension. */
   diagrams: Record<string, string>;
@@ -45,11 +49,11 @@ export type ContentSources = {
 };
 
 /** Reads a YAML file. JSON is a subset of YAML. */
-function readDataFile<Data>(filePath: string, schema: z.ZodType<Data>): Data {
+function readDataFile<Data>(filePath: string, schema: v.GenericSchema<unknown, Data>): Data {
   try {
-    return schema.parse(parseYaml(readFileSync(filePath, 'utf8')));
+    return v.parse(schema, parseYaml(readFileSync(filePath, 'utf8')));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    const reason = v.isValiError(error) ? v.summarize(error.issues) : String(error);
     throw new Error(`Cannot read ${filePath}: ${reason}`);
   }
 }
@@ -73,7 +77,7 @@ export function readContentSources(contentDirectory: string): ContentSources {
   const topics = readDataFile(path.join(contentDirectory, 'topics.yaml'), topicSourcesSchema);
   const officialPath = path.join(contentDirectory, 'official', 'questions.json');
   return {
-    ...readDataFile(path.join(contentDirectory, 'version.yaml'), z.object({ contentVersion: z.int() })),
+    ...readDataFile(path.join(contentDirectory, 'version.yaml'), v.object({ contentVersion: integerSchema })),
     topics,
     sheets: readDataFile(path.join(contentDirectory, 'sheets.yaml'), sheetSourcesSchema),
     articles: topics.flatMap((topic) => topic.articleIds.map((id) => readArticle(contentDirectory, id, topic.id))),

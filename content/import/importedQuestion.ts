@@ -1,12 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-export const importedQuestionSchema = z.object({
-  number: z.number().int(),
-  text: z.string(),
+import { integerSchema } from '../../src/services/validation';
+
+export const importedQuestionSchema = v.object({
+  number: integerSchema,
+  text: v.string(),
   /** In catalogue order, so the correct answer is at index 0. */
-  answers: z.array(z.string()),
+  answers: v.array(v.string()),
 });
 
-export type ImportedQuestion = z.infer<typeof importedQuestionSchema>;
+export type ImportedQuestion = v.InferOutput<typeof importedQuestionSchema>;
 
 export const ANSWER_LETTERS = ['a', 'b', 'c', 'd'];

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { compareQuestions } from './compareQuestions';
 import { type ImportedQuestion, importedQuestionSchema } from './importedQuestion';
@@ -10,16 +10,19 @@ import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run content:verify-import -- <imported questions.json> <expected questions.json>';
 
-const questionListSchema = z.array(importedQuestionSchema).nonempty();
-const questionFileSchema = z.union([
+const questionListSchema = v.pipe(v.array(importedQuestionSchema), v.nonEmpty());
+const questionFileSchema = v.union([
   questionListSchema,
-  z.object({ questions: questionListSchema }).transform(({ questions }) => questions),
+  v.pipe(
+    v.object({ questions: questionListSchema }),
+    v.transform(({ questions }) => questions),
+  ),
 ]);
 
 async function readQuestionFile(path: string): Promise<ImportedQuestion[]> {
   const bytes = await readInputFile(resolveArgumentPath(path));
   try {
-    return questionFileSchema.parse(JSON.parse(bytes.toString()));
+    return v.parse(questionFileSchema, JSON.parse(bytes.toString()));
   } catch {
     throw new ImportError(`File "${path}" is not a JSON list of questions with number, text and answers`);
   }

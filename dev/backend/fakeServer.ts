@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createApp } from '../../server/src/app';
 import { DEFAULT_FEEDBACK_RATE_LIMIT } from '../../server/src/config';
@@ -12,7 +12,7 @@ import { FAULTS, type FakeBackendState, type Fault } from './controlContract';
 import { injectFault } from './faults';
 import { createNextBundle } from './nextBundle';
 
-const faultRequestSchema = z.object({ fault: z.enum(FAULTS) });
+const faultRequestSchema = v.object({ fault: v.picklist(FAULTS) });
 
 function createMemoryRepository(messagesById: Map<string, FeedbackMessage>): FeedbackRepository {
   return {
@@ -50,7 +50,7 @@ export async function createFakeServer(initialBundle: ContentBundle): Promise<Fa
 
   app.get('/control', getState);
   app.post('/control/fault', (request) => {
-    fault = faultRequestSchema.parse(request.body).fault;
+    fault = v.parse(faultRequestSchema, request.body).fault;
     return getState();
   });
   app.post('/control/publish', () => {

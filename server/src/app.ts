@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import * as v from 'valibot';
 
 import { feedbackMessageSchema } from '../../src/services/backendContract';
 import { registerContentRoutes } from './contentRoutes';
@@ -42,17 +43,17 @@ function registerFeedbackRoute(app: FastifyInstance, repository: FeedbackReposit
   const config = { rateLimit: { max: requestsPerMinute, timeWindow: '1 minute' } };
 
   app.post('/feedback', { config }, async (request, reply) => {
-    const result = feedbackMessageSchema.safeParse(request.body);
+    const result = v.safeParse(feedbackMessageSchema, request.body);
     if (!result.success) {
-      const [issue] = result.error.issues;
-      const field = String(issue?.path[0] ?? 'body');
+      const [issue] = result.issues;
+      const field = String(issue.path?.[0].key ?? 'body');
       request.log.info({ field }, 'Feedback rejected');
-      return sendInvalidInput(reply, 400, field, issue?.message ?? 'Invalid input');
+      return sendInvalidInput(reply, 400, field, issue.message);
     }
 
-    const { id, category } = result.data;
+    const { id, category } = result.output;
     try {
-      const isNew = await repository.insertFeedback(result.data);
+      const isNew = await repository.insertFeedback(result.output);
       request.log.info({ feedbackId: id, category, isNew }, 'Feedback accepted');
       return { id };
     } catch (error) {

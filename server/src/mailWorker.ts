@@ -4,8 +4,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { Logger as QueueLogger, run, runMigrations, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { uuidSchema } from '../../src/services/validation';
 import { findUnmailedFeedback, markFeedbackMailed, SEND_MAIL_TASK } from './feedbackRepository';
 import type { SendFeedbackMail } from './mailer';
 
@@ -25,7 +26,7 @@ const CONCURRENT_JOBS = 4;
 const RESTART_DELAY_MS = 2_000;
 const QUEUE_LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
 
-const mailJobSchema = z.object({ id: z.uuid() });
+const mailJobSchema = v.object({ id: uuidSchema });
 
 /** Resolves once the queue's tables exist. */
 export async function startMailWorker(options: MailWorkerOptions): Promise<MailWorker> {
@@ -57,7 +58,7 @@ export async function startMailWorker(options: MailWorkerOptions): Promise<MailW
 function createTaskList({ pool, sendMail, logger }: MailWorkerOptions): TaskList {
   return {
     [SEND_MAIL_TASK]: async (payload) => {
-      const { id } = mailJobSchema.parse(payload);
+      const { id } = v.parse(mailJobSchema, payload);
       const feedback = await findUnmailedFeedback(pool, id);
       if (!feedback) return;
       // Any error is retried, SMTP 5xx too: sender and recipient are fixed, so it signals a configuration to repair.

@@ -1,36 +1,39 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { createIntegerSchema, finiteNumberSchema } from '../services/validation';
 
 /**
  * `[x, y, z]` in metres: x towards the bow, y up from the waterline, z to starboard.
  * The origin is amidships of the leading vessel. Seen from starboard, x points right.
  */
-const positionSchema = z.tuple([z.number(), z.number(), z.number()]);
+const positionSchema = v.strictTuple([finiteNumberSchema, finiteNumberSchema, finiteNumberSchema]);
+const nonEmptyStringSchema = v.pipe(v.string(), v.nonEmpty());
 
-const lightSchema = z.object({
+const lightSchema = v.object({
   /** German name shown beside the light, for example "Topplicht". */
-  name: z.string().min(1),
-  colour: z.enum(['white', 'red', 'green', 'yellow', 'blue']),
+  name: nonEmptyStringSchema,
+  colour: v.picklist(['white', 'red', 'green', 'yellow', 'blue']),
   position: positionSchema,
   /** Width of the horizontal arc; 360 for an all-round light. */
-  arcDeg: z.number().positive().max(360),
+  arcDeg: v.pipe(v.number(), v.gtValue(0), v.maxValue(360)),
   /** Middle of the arc, clockwise from the bow. */
-  arcCenterDeg: z.number().min(0).lt(360),
-  flashing: z.boolean(),
+  arcCenterDeg: v.pipe(v.number(), v.minValue(0), v.ltValue(360)),
+  flashing: v.boolean(),
 });
 
-const dayShapeSchema = z.object({
+const dayShapeSchema = v.object({
   /** `hourglass` is two cones with their apexes together; `flagB` is the red swallow-tailed code flag. */
-  kind: z.enum(['ball', 'diamond', 'cylinder', 'coneDown', 'hourglass', 'flagB']),
+  kind: v.picklist(['ball', 'diamond', 'cylinder', 'coneDown', 'hourglass', 'flagB']),
   /** Centre of the shape. */
   position: positionSchema,
 });
 
-const lightConfigSchema = z
-  .object({
+const lightConfigSchema = v.pipe(
+  v.object({
     /** Unique over all scenarios. */
-    id: z.string().min(1),
-    vesselType: z.string().min(1),
-    hull: z.enum([
+    id: nonEmptyStringSchema,
+    vesselType: nonEmptyStringSchema,
+    hull: v.picklist([
       'motorBoat',
       'sailingYacht',
       'coaster',
@@ -42,36 +45,43 @@ const lightConfigSchema = z
       'dredger',
       'patrolBoat',
     ]),
-    lights: z.array(lightSchema).min(1),
-    hasDeckLighting: z.boolean(),
-    dayShapes: z.array(dayShapeSchema),
+    lights: v.pipe(v.array(lightSchema), v.nonEmpty()),
+    hasDeckLighting: v.boolean(),
+    dayShapes: v.array(dayShapeSchema),
     /** The rule for the lights in one German sentence. */
-    rule: z.string().min(1),
+    rule: nonEmptyStringSchema,
     /** The rule for the day shapes in one German sentence. */
-    dayRule: z.string().min(1),
-    wikiId: z.string().min(1),
+    dayRule: nonEmptyStringSchema,
+    wikiId: nonEmptyStringSchema,
     /** Each option is the `vesselType` of a configuration. */
-    options: z.array(z.string().min(1)).length(4),
-    correctIndex: z.number().int().min(0).max(3),
-  })
-  .refine((config) => new Set(config.options).size === config.options.length, {
-    path: ['options'],
-    message: 'options contains a duplicate, expected 4 distinct values',
-  })
-  .refine((config) => config.options[config.correctIndex] === config.vesselType, {
-    path: ['correctIndex'],
-    message: 'options[correctIndex] differs from vesselType',
-  });
+    options: v.pipe(v.array(nonEmptyStringSchema), v.length(4)),
+    correctIndex: createIntegerSchema(0, 3),
+  }),
+  v.forward(
+    v.check(
+      (config) => new Set(config.options).size === config.options.length,
+      'options contains a duplicate, expected 4 distinct values',
+    ),
+    ['options'],
+  ),
+  v.forward(
+    v.check(
+      (config) => config.options[config.correctIndex] === config.vesselType,
+      'options[correctIndex] differs from vesselType',
+    ),
+    ['correctIndex'],
+  ),
+);
 
-export const lightScenarioSchema = z.object({
-  id: z.string().min(1),
-  title: z.string().min(1),
-  configurations: z.array(lightConfigSchema).min(1),
+export const lightScenarioSchema = v.object({
+  id: nonEmptyStringSchema,
+  title: nonEmptyStringSchema,
+  configurations: v.pipe(v.array(lightConfigSchema), v.nonEmpty()),
 });
 
-export type LightScenario = z.infer<typeof lightScenarioSchema>;
-export type LightConfig = z.infer<typeof lightConfigSchema>;
-export type Light = z.infer<typeof lightSchema>;
-export type DayShape = z.infer<typeof dayShapeSchema>;
+export type LightScenario = v.InferOutput<typeof lightScenarioSchema>;
+export type LightConfig = v.InferOutput<typeof lightConfigSchema>;
+export type Light = v.InferOutput<typeof lightSchema>;
+export type DayShape = v.InferOutput<typeof dayShapeSchema>;
 export type HullKind = LightConfig['hull'];
 export type Position = Light['position'];

@@ -1,105 +1,112 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import {
+  createIntegerSchema,
+  createRecordSchema,
+  finiteNumberSchema,
+  integerSchema,
+  parseOrUndefined,
+} from '../services/validation';
 import { findIntegrityErrors } from './integrity';
 import { ANSWER_COUNT, BASIC_QUESTIONS_PER_SHEET, SPECIFIC_QUESTIONS_PER_SHEET } from './limits';
 import { lightScenarioSchema } from './scenarioSchema';
 
 export const CONTENT_SCHEMA_VERSION = 1;
 
-const textSchema = z.string().regex(/\S/, 'Expected non-blank text');
-const soundElementSchema = z.enum(['short', 'long', 'pause', 'bell', 'bellStroke', 'gong']);
+const textSchema = v.pipe(v.string(), v.regex(/\S/, 'Expected non-blank text'));
+const positiveIntegerSchema = v.pipe(integerSchema, v.minValue(1));
+const soundElementSchema = v.picklist(['short', 'long', 'pause', 'bell', 'bellStroke', 'gong']);
 
-const questionSchema = z.object({
-  id: z.string().regex(/^[BS]-\d+$/),
-  kind: z.enum(['basic', 'specific']),
+const questionSchema = v.object({
+  id: v.pipe(v.string(), v.regex(/^[BS]-\d+$/)),
+  kind: v.picklist(['basic', 'specific']),
   topicId: textSchema,
   text: textSchema,
-  imageRef: textSchema.optional(),
+  imageRef: v.optional(textSchema),
   /** Screen reader text for the figure. It does not reveal the answer. */
-  imageDescription: textSchema.optional(),
+  imageDescription: v.optional(textSchema),
   /** The sound signal that the figure shows. */
-  soundSignal: z.array(soundElementSchema).min(1).optional(),
-  answers: z
-    .array(textSchema)
-    .length(ANSWER_COUNT)
-    .refine((answers) => new Set(answers).size === answers.length, 'Expected distinct answers'),
-  correctIndex: z
-    .int()
-    .min(0)
-    .max(ANSWER_COUNT - 1),
+  soundSignal: v.optional(v.pipe(v.array(soundElementSchema), v.nonEmpty())),
+  answers: v.pipe(
+    v.array(textSchema),
+    v.length(ANSWER_COUNT),
+    v.check((answers) => new Set(answers).size === answers.length, 'Expected distinct answers'),
+  ),
+  correctIndex: createIntegerSchema(0, ANSWER_COUNT - 1),
   explanation: textSchema,
   wikiId: textSchema,
-  scenarioId: textSchema.optional(),
-  lightConfigId: textSchema.optional(),
-  contentVersion: z.int().positive(),
+  scenarioId: v.optional(textSchema),
+  lightConfigId: v.optional(textSchema),
+  contentVersion: positiveIntegerSchema,
 });
 
-const topicSchema = z.object({ id: textSchema, title: textSchema, order: z.int() });
+const topicSchema = v.object({ id: textSchema, title: textSchema, order: integerSchema });
 
-const examSheetSchema = z.object({
-  number: z.int().positive(),
-  basicIds: z.array(textSchema).length(BASIC_QUESTIONS_PER_SHEET),
-  specificIds: z.array(textSchema).length(SPECIFIC_QUESTIONS_PER_SHEET),
+const examSheetSchema = v.object({
+  number: positiveIntegerSchema,
+  basicIds: v.pipe(v.array(textSchema), v.length(BASIC_QUESTIONS_PER_SHEET)),
+  specificIds: v.pipe(v.array(textSchema), v.length(SPECIFIC_QUESTIONS_PER_SHEET)),
 });
 
-const soundSignalSchema = z.object({ label: textSchema, elements: z.array(soundElementSchema).min(1) });
+const soundSignalSchema = v.object({ label: textSchema, elements: v.pipe(v.array(soundElementSchema), v.nonEmpty()) });
 
-const lightCharacteristicSchema = z.object({
+const lightCharacteristicSchema = v.object({
   label: textSchema,
-  colour: z.enum(['white', 'red', 'green', 'yellow']),
+  colour: v.picklist(['white', 'red', 'green', 'yellow']),
   /** Alternating light and dark durations, starting with light. Their sum is the period. */
-  phaseSeconds: z
-    .array(z.number().positive())
-    .min(2)
-    .refine((phases) => phases.length % 2 === 0, 'Expected pairs of light and dark durations'),
+  phaseSeconds: v.pipe(
+    v.array(v.pipe(finiteNumberSchema, v.gtValue(0))),
+    v.minLength(2),
+    v.check((phases) => phases.length % 2 === 0, 'Expected pairs of light and dark durations'),
+  ),
 });
 
-const wikiArticleSchema = z.object({
+const wikiArticleSchema = v.object({
   id: textSchema,
   topicId: textSchema,
   title: textSchema,
   summary: textSchema,
   bodyMarkdown: textSchema,
-  imageRefs: z.array(textSchema).min(1),
+  imageRefs: v.pipe(v.array(textSchema), v.nonEmpty()),
   mnemonic: textSchema,
-  legalBasis: textSchema.optional(),
-  soundSignals: z.array(soundSignalSchema).default([]),
-  lightCharacteristics: z.array(lightCharacteristicSchema).default([]),
+  legalBasis: v.optional(textSchema),
+  soundSignals: v.optional(v.array(soundSignalSchema), []),
+  lightCharacteristics: v.optional(v.array(lightCharacteristicSchema), []),
 });
 
-const contentBundleSchema = z.object({
-  schemaVersion: z.literal(CONTENT_SCHEMA_VERSION),
-  contentVersion: z.int().positive(),
-  edition: z.enum(['training', 'official']),
-  questions: z.array(questionSchema).min(1),
-  topics: z.array(topicSchema).min(1),
-  sheets: z.array(examSheetSchema).min(1),
-  wikiArticles: z.array(wikiArticleSchema),
-  scenarios: z.array(lightScenarioSchema),
+const contentBundleSchema = v.object({
+  schemaVersion: v.literal(CONTENT_SCHEMA_VERSION),
+  contentVersion: positiveIntegerSchema,
+  edition: v.picklist(['training', 'official']),
+  questions: v.pipe(v.array(questionSchema), v.nonEmpty()),
+  topics: v.pipe(v.array(topicSchema), v.nonEmpty()),
+  sheets: v.pipe(v.array(examSheetSchema), v.nonEmpty()),
+  wikiArticles: v.array(wikiArticleSchema),
+  scenarios: v.array(lightScenarioSchema),
   /** SVG text by image ref. */
-  images: z.record(
-    z.string(),
-    z.string().regex(/^<svg[^>]* viewBox="0 0 [\d.]+ [\d.]+"[^]*<\/svg>\s*$/, 'Expected an svg element with a viewBox'),
+  images: createRecordSchema(
+    v.pipe(
+      v.string(),
+      v.regex(/^<svg[^>]* viewBox="0 0 [\d.]+ [\d.]+"[^]*<\/svg>\s*$/, 'Expected an svg element with a viewBox'),
+    ),
   ),
 });
 
-export type Question = z.infer<typeof questionSchema>;
-export type Topic = z.infer<typeof topicSchema>;
-export type ExamSheet = z.infer<typeof examSheetSchema>;
-export type SoundElement = z.infer<typeof soundElementSchema>;
-export type LightCharacteristic = z.infer<typeof lightCharacteristicSchema>;
-export type WikiArticle = z.infer<typeof wikiArticleSchema>;
-export type ContentBundle = z.infer<typeof contentBundleSchema>;
+export type Question = v.InferOutput<typeof questionSchema>;
+export type Topic = v.InferOutput<typeof topicSchema>;
+export type ExamSheet = v.InferOutput<typeof examSheetSchema>;
+export type SoundElement = v.InferOutput<typeof soundElementSchema>;
+export type LightCharacteristic = v.InferOutput<typeof lightCharacteristicSchema>;
+export type WikiArticle = v.InferOutput<typeof wikiArticleSchema>;
+export type ContentBundle = v.InferOutput<typeof contentBundleSchema>;
 
-const identifiedRecordSchema = z.object({ id: z.string() });
+const identifiedRecordSchema = v.object({ id: v.string() });
 
 /** Formats an issue as `questions[S-142].answers: message`, with the record's id in place of its array index. */
-function formatIssue(value: unknown, { path, message }: z.core.$ZodIssue): string {
-  let node = value;
+function formatIssue({ path, message }: v.GenericIssue): string {
   let location = 'bundle';
-  for (const key of path) {
-    node = (node as Record<PropertyKey, unknown> | undefined)?.[key];
-    const recordId = identifiedRecordSchema.safeParse(node).data?.id;
+  for (const { key, value } of path ?? []) {
+    const recordId = parseOrUndefined(identifiedRecordSchema, value)?.id;
     location += typeof key === 'number' ? `[${recordId ?? key}]` : `.${String(key)}`;
   }
   return `${location}: ${message}`;
@@ -107,12 +114,10 @@ function formatIssue(value: unknown, { path, message }: z.core.$ZodIssue): strin
 
 /** Validates the structure and every reference. The thrown error lists each invalid record by id. */
 export function parseContentBundle(value: unknown): ContentBundle {
-  const result = contentBundleSchema.safeParse(value);
-  const errors = result.success
-    ? findIntegrityErrors(result.data)
-    : result.error.issues.map((issue) => formatIssue(value, issue));
+  const result = v.safeParse(contentBundleSchema, value);
+  const errors = result.success ? findIntegrityErrors(result.output) : result.issues.map(formatIssue);
   if (!result.success || errors.length > 0) {
     throw new Error(`Invalid content bundle:\n${errors.join('\n')}`);
   }
-  return result.data;
+  return result.output;
 }

@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { clamp } from 'es-toolkit/math/clamp';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Content, findQuestions } from '@/content/content';
 import type { ExamSheet } from '@/content/schema';
@@ -17,37 +17,38 @@ import {
 } from '@/progress/passRule';
 import { createAnswerOrder } from '@/questions/answerOrder';
 import type { Services } from '@/services/services';
+import { integerSchema, nonNegativeIntegerSchema, utcTimestampSchema } from '@/services/validation';
 
 // An attempt carries its own answer key, so it can be scored even if an app update removes a question.
-const attemptItemSchema = z.object({
-  questionId: z.string(),
-  kind: z.enum(['basic', 'specific']),
-  correctIndex: z.int(),
+const attemptItemSchema = v.object({
+  questionId: v.string(),
+  kind: v.picklist(['basic', 'specific']),
+  correctIndex: integerSchema,
   /** Catalogue answer indices in display order. */
-  answerOrder: z.array(z.int()),
+  answerOrder: v.array(integerSchema),
   /** Catalogue answer index. Null means unanswered. */
-  selectedIndex: z.int().nullable(),
+  selectedIndex: v.nullable(integerSchema),
 });
 
-export const runningAttemptSchema = z.object({
-  id: z.string(),
-  sheetNumber: z.int(),
+export const runningAttemptSchema = v.object({
+  id: v.string(),
+  sheetNumber: integerSchema,
   variant: examVariantSchema,
-  startedAt: z.iso.datetime(),
-  durationSec: z.int(),
-  items: z.array(attemptItemSchema).min(1),
-  currentIndex: z.int().nonnegative(),
+  startedAt: utcTimestampSchema,
+  durationSec: integerSchema,
+  items: v.pipe(v.array(attemptItemSchema), v.nonEmpty()),
+  currentIndex: nonNegativeIntegerSchema,
 });
 
 /** Everything that a finished attempt adds to the history and the cards. */
-export const submissionSchema = z.object({
+export const submissionSchema = v.object({
   attempt: finishedAttemptSchema,
-  gradedAnswers: z.array(z.object({ questionId: z.string(), isCorrect: z.boolean() })),
+  gradedAnswers: v.array(v.object({ questionId: v.string(), isCorrect: v.boolean() })),
 });
 
-export type AttemptItem = z.infer<typeof attemptItemSchema>;
-export type RunningAttempt = z.infer<typeof runningAttemptSchema>;
-export type Submission = z.infer<typeof submissionSchema>;
+export type AttemptItem = v.InferOutput<typeof attemptItemSchema>;
+export type RunningAttempt = v.InferOutput<typeof runningAttemptSchema>;
+export type Submission = v.InferOutput<typeof submissionSchema>;
 export type AttemptTiming = Pick<RunningAttempt, 'startedAt' | 'durationSec'>;
 export type AttemptServices = Pick<Services, 'clock' | 'createUuid' | 'getRandomNumber'>;
 

@@ -1,23 +1,24 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { FEEDBACK_CATEGORIES } from '@/services/backendContract';
 
 const MAX_SENT_DRAFT_COUNT = 20;
 
-export const feedbackInputSchema = z.object({ category: z.enum(FEEDBACK_CATEGORIES), text: z.string() });
+export const feedbackInputSchema = v.object({ category: v.picklist(FEEDBACK_CATEGORIES), text: v.string() });
 
 // Looser than the wire format: a failed draft holds whatever the learner is typing.
-export const feedbackDraftSchema = feedbackInputSchema.extend({
-  id: z.string(),
-  questionId: z.string().optional(),
-  createdAt: z.string(),
-  status: z.enum(['queued', 'sent', 'failed']),
+export const feedbackDraftSchema = v.object({
+  ...feedbackInputSchema.entries,
+  id: v.string(),
+  questionId: v.optional(v.string()),
+  createdAt: v.string(),
+  status: v.picklist(['queued', 'sent', 'failed']),
   /** The field that the server named for a failed draft. */
-  rejectedField: z.string().optional(),
+  rejectedField: v.optional(v.string()),
 });
 
-export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
-export type FeedbackDraft = z.infer<typeof feedbackDraftSchema>;
+export type FeedbackInput = v.InferOutput<typeof feedbackInputSchema>;
+export type FeedbackDraft = v.InferOutput<typeof feedbackDraftSchema>;
 
 /** Drops the oldest sent drafts. Queued and failed drafts are never dropped. `drafts` is in submission order. */
 export function pruneSentDrafts(drafts: FeedbackDraft[]): FeedbackDraft[] {

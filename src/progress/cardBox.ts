@@ -1,19 +1,21 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { createIntegerSchema, nonNegativeIntegerSchema, utcTimestampSchema } from '@/services/validation';
 
 export const SECURE_LEVEL = 3;
 const STREAK_TO_LEAVE_WRONG_LIST = 2;
 
-export const cardSchema = z.object({
+export const cardSchema = v.object({
   /** 0 means never answered. */
-  level: z.int().min(0).max(SECURE_LEVEL),
-  correctStreak: z.int().nonnegative(),
-  wrongCount: z.int().nonnegative(),
-  lastAnsweredAt: z.iso.datetime().nullable(),
-  inWrongList: z.boolean(),
-  bookmarked: z.boolean(),
+  level: createIntegerSchema(0, SECURE_LEVEL),
+  correctStreak: nonNegativeIntegerSchema,
+  wrongCount: nonNegativeIntegerSchema,
+  lastAnsweredAt: v.nullable(utcTimestampSchema),
+  inWrongList: v.boolean(),
+  bookmarked: v.boolean(),
 });
 
-export type CardState = z.infer<typeof cardSchema>;
+export type CardState = v.InferOutput<typeof cardSchema>;
 
 /** Card states by question id. A question without an entry is new. */
 export type Cards = Record<string, CardState>;

@@ -1,15 +1,17 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-export const dailyLogSchema = z.object({
+import { nonNegativeIntegerSchema } from '@/services/validation';
+
+export const dailyLogSchema = v.object({
   /** Practice and exam answers. Counts toward the daily goal. */
-  answeredCount: z.int().nonnegative(),
+  answeredCount: nonNegativeIntegerSchema,
   /** Practice answers without premium. Counts toward the free quota. */
-  freeAnsweredCount: z.int().nonnegative(),
+  freeAnsweredCount: nonNegativeIntegerSchema,
 });
 
-export type DailyLog = z.infer<typeof dailyLogSchema>;
+export type DailyLog = v.InferOutput<typeof dailyLogSchema>;
 
 /** Logs by day key. */
 export type DailyLogs = Record<string, DailyLog>;

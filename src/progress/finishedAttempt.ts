@@ -1,22 +1,24 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { createRecordSchema, integerSchema, utcTimestampSchema } from '@/services/validation';
 
 import { examVariantSchema } from './passRule';
 
-export const finishedAttemptSchema = z.object({
-  id: z.string(),
-  sheetNumber: z.int(),
+export const finishedAttemptSchema = v.object({
+  id: v.string(),
+  sheetNumber: integerSchema,
   variant: examVariantSchema,
-  startedAt: z.iso.datetime(),
-  finishedAt: z.iso.datetime(),
-  status: z.enum(['submitted', 'expired']),
+  startedAt: utcTimestampSchema,
+  finishedAt: utcTimestampSchema,
+  status: v.picklist(['submitted', 'expired']),
   /** Catalogue answer index by question id, in the order of the sheet. Null means unanswered. */
-  answers: z.record(z.string(), z.int().nullable()),
-  basicCorrect: z.int(),
-  specificCorrect: z.int(),
-  passed: z.boolean(),
+  answers: createRecordSchema(v.nullable(integerSchema)),
+  basicCorrect: integerSchema,
+  specificCorrect: integerSchema,
+  passed: v.boolean(),
 });
 
-export type FinishedAttempt = z.infer<typeof finishedAttemptSchema>;
+export type FinishedAttempt = v.InferOutput<typeof finishedAttemptSchema>;
 
 export function countCorrectAnswers(attempt: FinishedAttempt): number {
   return attempt.basicCorrect + attempt.specificCorrect;

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ExamSheet } from '@/content/schema';
 
-export const examVariantSchema = z.enum(['full', 'noBasic']);
-export type ExamVariant = z.infer<typeof examVariantSchema>;
+export const examVariantSchema = v.picklist(['full', 'noBasic']);
+export type ExamVariant = v.InferOutput<typeof examVariantSchema>;
 
 type ExamRules = { durationSec: number; minBasicCorrect: number; minSpecificCorrect: number };
 

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   contentVersionResponseSchema,
   feedbackResponseSchema,
@@ -64,7 +66,7 @@ export function createHttpBackend(baseUrl: string): Backend {
 
 async function readContentVersion(response: Response): Promise<number> {
   assertStatusOk(response);
-  return contentVersionResponseSchema.parse(await response.json()).version;
+  return v.parse(contentVersionResponseSchema, await response.json()).version;
 }
 
 async function readBundle(response: Response, maxBytes: number): Promise<string> {
@@ -79,11 +81,11 @@ async function readBundle(response: Response, maxBytes: number): Promise<string>
 async function readFeedbackResult(response: Response, expectedId: string): Promise<FeedbackResult> {
   if (INVALID_INPUT_STATUSES.includes(response.status)) {
     // A proxy can send these statuses too. Its body fails to parse, which leaves the message retryable.
-    return { status: 'rejected', field: invalidInputResponseSchema.parse(await response.json()).field };
+    return { status: 'rejected', field: v.parse(invalidInputResponseSchema, await response.json()).field };
   }
   assertStatusOk(response);
   // A captive portal answers 200 to any request, so only the echoed id confirms delivery.
-  const { id } = feedbackResponseSchema.parse(await response.json());
+  const { id } = v.parse(feedbackResponseSchema, await response.json());
   if (id !== expectedId) throw new Error(`Response has id ${id}, expected ${expectedId}`);
   return { status: 'accepted' };
 }

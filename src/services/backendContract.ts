@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { nonArraySchema, nonNegativeIntegerSchema, timestampSchema, uuidSchema } from './validation';
 
 // The wire format of the backend. The app, the server and the fake all validate with these schemas.
 
@@ -23,33 +25,35 @@ export function getFeedbackLengthError(text: string): 'tooShort' | 'tooLong' | u
   return undefined;
 }
 
-export const feedbackMessageSchema = z.object({
-  id: z.uuid(),
-  category: z.enum(FEEDBACK_CATEGORIES),
-  text: z
-    .string()
-    .overwrite(normalizeFeedbackText)
-    .refine((text) => getFeedbackLengthError(text) === undefined, {
-      error: `Expected ${MIN_FEEDBACK_LENGTH} to ${MAX_FEEDBACK_LENGTH} characters`,
-    }),
-  questionId: z
-    .string()
-    .regex(/^[BS]-\d{1,4}$/, { error: 'Expected a question id such as S-142' })
-    .optional(),
-  createdAt: z.iso.datetime({ offset: true }),
-});
+export const feedbackMessageSchema = v.pipe(
+  nonArraySchema,
+  v.object({
+    id: uuidSchema,
+    category: v.picklist(FEEDBACK_CATEGORIES),
+    text: v.pipe(
+      v.string(),
+      v.transform(normalizeFeedbackText),
+      v.check(
+        (text) => getFeedbackLengthError(text) === undefined,
+        `Expected ${MIN_FEEDBACK_LENGTH} to ${MAX_FEEDBACK_LENGTH} characters`,
+      ),
+    ),
+    questionId: v.optional(v.pipe(v.string(), v.regex(/^[BS]-\d{1,4}$/, 'Expected a question id such as S-142'))),
+    createdAt: timestampSchema,
+  }),
+);
 
-export const contentVersionResponseSchema = z.object({ version: z.int().nonnegative() });
+export const contentVersionResponseSchema = v.object({ version: nonNegativeIntegerSchema });
 
-export const feedbackResponseSchema = z.object({ id: z.string() });
+export const feedbackResponseSchema = v.object({ id: v.string() });
 
 /** The error body for input that can never succeed. `field` is `body` if no single field is at fault. */
-export const invalidInputResponseSchema = z.object({
-  error: z.literal('invalid_input'),
-  field: z.string(),
-  message: z.string(),
+export const invalidInputResponseSchema = v.object({
+  error: v.literal('invalid_input'),
+  field: v.string(),
+  message: v.string(),
 });
 
-export type FeedbackMessage = z.infer<typeof feedbackMessageSchema>;
+export type FeedbackMessage = v.InferOutput<typeof feedbackMessageSchema>;
 export type FeedbackCategory = FeedbackMessage['category'];
-export type InvalidInputResponse = z.infer<typeof invalidInputResponseSchema>;
+export type InvalidInputResponse = v.InferOutput<typeof invalidInputResponseSchema>;

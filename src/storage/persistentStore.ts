@@ -1,12 +1,12 @@
+import type * as v from 'valibot';
 import { proxy, ref, useSnapshot } from 'valtio';
-import type { z } from 'zod';
 
 type StoreDefinition<Value> = {
   /** Storage key without the app prefix. */
   name: string;
   /** Format version of the stored record. */
   version: number;
-  schema: z.ZodType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
   initialValue: Value;
 };
 

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema, parseOrUndefined } from '@/services/validation';
 
 import type { PersistentStore } from './persistentStore';
 
@@ -10,7 +12,7 @@ export type KeyValueStorage = {
 /** A stored record comes from a later release of the app and must stay untouched. */
 export class NewerFormatError extends Error {}
 
-const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
+const envelopeSchema = v.object({ version: integerSchema, value: v.unknown() });
 
 export function getStorageKey(store: PersistentStore): string {
   return `seeklar.${store.name}`;
@@ -20,9 +22,9 @@ export function serializeRecord(store: PersistentStore, value: object): string {
   return JSON.stringify({ version: store.version, value });
 }
 
-function parseEnvelope(text: string): z.infer<typeof envelopeSchema> | undefined {
+function parseEnvelope(text: string): v.InferOutput<typeof envelopeSchema> | undefined {
   try {
-    return envelopeSchema.parse(JSON.parse(text));
+    return v.parse(envelopeSchema, JSON.parse(text));
   } catch {
     return undefined;
   }
@@ -34,5 +36,5 @@ export function parseRecord(store: PersistentStore, text: string): object | unde
   if (envelope && envelope.version > store.version) {
     throw new NewerFormatError(`Record ${store.name} has version ${envelope.version}, expected ${store.version}`);
   }
-  return store.schema.safeParse(envelope?.value).data;
+  return parseOrUndefined(store.schema, envelope?.value);
 }

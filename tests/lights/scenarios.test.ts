@@ -1,4 +1,5 @@
 import { range, sortBy, uniq } from 'es-toolkit';
+import * as v from 'valibot';
 
 import { lightScenarioSchema } from '@/content/scenarioSchema';
 import { getIdentifyingBearings, getLightSignature } from '@/lights/startBearing';
@@ -103,22 +104,18 @@ describe('getIdentifyingBearings', () => {
 
 describe('lightScenarioSchema', () => {
   const parseWith = (changes) =>
-    lightScenarioSchema.safeParse({ ...scenarios[0], configurations: [{ ...allConfigs[0], ...changes }] });
+    v.safeParse(lightScenarioSchema, { ...scenarios[0], configurations: [{ ...allConfigs[0], ...changes }] });
 
   it('accepts the bundled scenarios', () => {
-    expect(lightScenarioSchema.array().safeParse(scenarios).error).toBeUndefined();
+    expect(v.safeParse(v.array(lightScenarioSchema), scenarios).issues).toBeUndefined();
   });
 
   it('rejects a correctIndex that names another vessel', () => {
-    expect(parseWith({ correctIndex: 1 }).error.issues[0].message).toBe(
-      'options[correctIndex] differs from vesselType',
-    );
+    expect(parseWith({ correctIndex: 1 }).issues[0].message).toBe('options[correctIndex] differs from vesselType');
   });
 
   it('rejects duplicate options', () => {
     const options = [allConfigs[0].vesselType, 'B', 'B', 'C'];
-    expect(parseWith({ options }).error.issues[0].message).toBe(
-      'options contains a duplicate, expected 4 distinct values',
-    );
+    expect(parseWith({ options }).issues[0].message).toBe('options contains a duplicate, expected 4 distinct values');
   });
 });

@@ -34,6 +34,7 @@ it.each([
   ['HOST', 'http://127.0.0.1'],
   ['FEEDBACK_RATE_LIMIT', '0'],
   ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '127.0.0.0/33'],
 ])('names %s for the value "%s"', (name, value) => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name} is invalid, expected`);
 });
@@ -43,6 +44,12 @@ it('omits the password of an invalid URL from the error', () => {
     parseConfig({ ...REQUIRED_VARIABLES, SMTP_URL: 'imap://app:secret@127.0.0.1' });
 
   expect(parseInvalidUrl).toThrow(expect.objectContaining({ message: expect.not.stringContaining('secret') }));
+});
+
+it('omits the password of an unparsable URL from the error', () => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, DATABASE_URL: 'postgres://app:secret@127.0.0.1:port' })).toThrow(
+    new Error('Invalid environment: DATABASE_URL is invalid, expected postgres://user:password@host:port/database'),
+  );
 });
 
 it('splits TRUSTED_PROXIES at commas', () => {

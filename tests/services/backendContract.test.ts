@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import {
   feedbackMessageSchema,
@@ -47,7 +48,7 @@ it('accepts on the server exactly the texts that the form accepts', () => {
   fc.assert(
     fc.property(textArbitrary, (text) => {
       const requestBody = JSON.stringify(createFeedbackMessage({ text: normalizeFeedbackText(text) }));
-      const isAcceptedByServer = feedbackMessageSchema.safeParse(JSON.parse(requestBody)).success;
+      const isAcceptedByServer = v.is(feedbackMessageSchema, JSON.parse(requestBody));
       expect(isAcceptedByServer).toBe(getFeedbackLengthError(text) === undefined);
     }),
     PROPERTY_OPTIONS,

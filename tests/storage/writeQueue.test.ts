@@ -1,12 +1,18 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '@/services/validation';
 import { createPersistentStore, updateStore } from '@/storage/persistentStore';
 import { startWriteQueue, waitForWrites } from '@/storage/writeQueue';
 
 const WRITE_DURATION_MS = 10;
 
 function createCounterStore(name) {
-  return createPersistentStore({ name, version: 1, schema: z.object({ count: z.int() }), initialValue: { count: 0 } });
+  return createPersistentStore({
+    name,
+    version: 1,
+    schema: v.object({ count: integerSchema }),
+    initialValue: { count: 0 },
+  });
 }
 
 function setCount(store, count) {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getAngleDifference, roundAngle } from '@/services/angles';
 
@@ -9,8 +9,8 @@ import { type ChoiceField, type Field, type LineField, type MarkerField, type Nu
 import { QUANTITY_RULES } from './quantities';
 
 /** `answerText` is the learner's answer as displayed; it is absent if the part was skipped. */
-export const fieldResultSchema = z.object({ answerText: z.string().optional(), isCorrect: z.boolean() });
-export type FieldResult = z.infer<typeof fieldResultSchema>;
+export const fieldResultSchema = v.object({ answerText: v.optional(v.string()), isCorrect: v.boolean() });
+export type FieldResult = v.InferOutput<typeof fieldResultSchema>;
 
 /** `hints` has one entry per field; it is undefined for a field with valid input. */
 export type Grading = { results: FieldResult[] } | { hints: (string | undefined)[] };

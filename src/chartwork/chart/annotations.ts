@@ -1,5 +1,7 @@
 import { minBy } from 'es-toolkit/array/minBy';
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { finiteNumberSchema } from '@/services/validation';
 
 import { getCrossFix, getTrueCourse, type Position } from '../navigation/rhumbLine';
 import { BUOYS } from './buoys';
@@ -8,14 +10,14 @@ import { getSegmentDistance } from './geometry';
 import { BUILDINGS, LIGHTHOUSES } from './landmarks';
 import { projectPosition } from './projection';
 
-const positionSchema = z.object({ latitude: z.number(), longitude: z.number() });
+const positionSchema = v.object({ latitude: finiteNumberSchema, longitude: finiteNumberSchema });
 
 /** A marker or line that the learner drew. */
-export const annotationSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('marker'), position: positionSchema }),
-  z.object({ kind: z.literal('line'), start: positionSchema, end: positionSchema }),
+export const annotationSchema = v.variant('kind', [
+  v.object({ kind: v.literal('marker'), position: positionSchema }),
+  v.object({ kind: v.literal('line'), start: positionSchema, end: positionSchema }),
 ]);
-export type Annotation = z.infer<typeof annotationSchema>;
+export type Annotation = v.InferOutput<typeof annotationSchema>;
 type LineAnnotation = Extract<Annotation, { kind: 'line' }>;
 
 export const CHARTED_POSITIONS: Position[] = [...BUOYS, ...LIGHTHOUSES, ...BUILDINGS, ...FEATURES].map(

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { nonNegativeIntegerSchema } from '@/services/validation';
 import { createPersistentStore, updateStore, useStoreValue } from '@/storage/persistentStore';
 
 import type { FieldResult } from '../answers/grading';
@@ -7,13 +8,13 @@ import type { Annotation } from '../chart/annotations';
 import { type Attempt, attemptSchema, isAttemptComplete, isAttemptPassed } from '../tasks/attempt';
 import { getNextTaskSeed } from '../tasks/createTask';
 
-const chartworkSchema = z.object({
+const chartworkSchema = v.object({
   /** The running attempt, or the last completed one. */
-  attempt: attemptSchema.nullable(),
-  completedCount: z.int().min(0),
-  passedCount: z.int().min(0),
+  attempt: v.nullable(attemptSchema),
+  completedCount: nonNegativeIntegerSchema,
+  passedCount: nonNegativeIntegerSchema,
 });
-type Chartwork = z.infer<typeof chartworkSchema>;
+type Chartwork = v.InferOutput<typeof chartworkSchema>;
 
 export const chartworkStore = createPersistentStore<Chartwork>({
   name: 'chartwork',

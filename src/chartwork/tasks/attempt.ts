@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { createIntegerSchema } from '@/services/validation';
 
 import { areAllCorrect, fieldResultSchema } from '../answers/grading';
 import { annotationSchema } from '../chart/annotations';
@@ -9,17 +11,17 @@ import type { SolutionDrawing, Task } from './types';
 export const PART_COUNT = 9;
 export const REQUIRED_CORRECT_COUNT = 7;
 
-export const attemptSchema = z.object({
-  seed: z.int().min(0).max(MAX_SEED),
+export const attemptSchema = v.object({
+  seed: createIntegerSchema(0, MAX_SEED),
   /** The part on screen; `PART_COUNT` once the learner has moved on to the result. */
-  partIndex: z.int().min(0).max(PART_COUNT),
+  partIndex: createIntegerSchema(0, PART_COUNT),
   /** One entry per graded part. */
-  results: z.array(z.array(fieldResultSchema)).max(PART_COUNT),
+  results: v.pipe(v.array(v.array(fieldResultSchema)), v.maxLength(PART_COUNT)),
   /** Ungraded input of the part on screen, one entry per field. */
-  inputs: z.array(z.string()),
-  annotations: z.array(annotationSchema),
+  inputs: v.array(v.string()),
+  annotations: v.array(annotationSchema),
 });
-export type Attempt = z.infer<typeof attemptSchema>;
+export type Attempt = v.InferOutput<typeof attemptSchema>;
 
 export function isAttemptComplete({ results }: Pick<Attempt, 'results'>): boolean {
   return results.length === PART_COUNT;

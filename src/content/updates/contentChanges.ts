@@ -1,21 +1,26 @@
 import { omit } from 'es-toolkit/object/omit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { integerSchema } from '@/services/validation';
 import { formatCount } from '@/ui/format';
 
 import type { ContentBundle } from '../schema';
 
-const recordChangesSchema = z.object({ addedCount: z.int(), changedCount: z.int(), removedCount: z.int() });
+const recordChangesSchema = v.object({
+  addedCount: integerSchema,
+  changedCount: integerSchema,
+  removedCount: integerSchema,
+});
 
-export const contentChangesSchema = z.object({
+export const contentChangesSchema = v.object({
   questions: recordChangesSchema,
   articles: recordChangesSchema,
   scenarios: recordChangesSchema,
 });
 
-type RecordChanges = z.infer<typeof recordChangesSchema>;
-export type ContentChanges = z.infer<typeof contentChangesSchema>;
+type RecordChanges = v.InferOutput<typeof recordChangesSchema>;
+export type ContentChanges = v.InferOutput<typeof contentChangesSchema>;
 
 function compareRecords(previousRecords: { id: string }[], nextRecords: { id: string }[]): RecordChanges {
   const previousById = new Map(previousRecords.map((record) => [record.id, record]));

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getContent } from '@/content/hooks/useContent';
 import type { ExamSheet } from '@/content/schema';
@@ -20,15 +20,15 @@ import {
   submissionSchema,
 } from '../attempt';
 
-const examSessionSchema = z.object({
-  runningAttempt: runningAttemptSchema.nullable(),
+const examSessionSchema = v.object({
+  runningAttempt: v.nullable(runningAttemptSchema),
   /** Write-ahead log: a submission stays here until the cards and the history that include it are stored. */
-  pendingSubmissions: z.array(submissionSchema),
+  pendingSubmissions: v.array(submissionSchema),
   /** The finished attempt whose result the learner has not opened yet. */
-  unseenAttemptId: z.string().nullable(),
+  unseenAttemptId: v.nullable(v.string()),
 });
 
-type ExamSession = z.infer<typeof examSessionSchema>;
+type ExamSession = v.InferOutput<typeof examSessionSchema>;
 type ClockService = Pick<Services, 'clock'>;
 
 export const examSessionStore = createPersistentStore<ExamSession>({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistentStore, getStoreValue, updateStore, useStoreValue } from '@/storage/persistentStore';
 
@@ -7,7 +7,7 @@ import { type FeedbackDraft, feedbackDraftSchema, pruneSentDrafts } from '../dra
 export const feedbackDraftsStore = createPersistentStore<FeedbackDraft[]>({
   name: 'feedbackDrafts',
   version: 1,
-  schema: z.array(feedbackDraftSchema),
+  schema: v.array(feedbackDraftSchema),
   initialValue: [],
 });
 

@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit/object/omit';
-import { z } from 'zod';
 
+import { createRecordSchema } from '@/services/validation';
 import { createPersistentStore, updateStore, useStoreValue } from '@/storage/persistentStore';
 
 import { type FeedbackInput, feedbackInputSchema } from '../drafts';
@@ -11,7 +11,7 @@ const GENERAL_INPUT_KEY = 'general';
 export const feedbackInputStore = createPersistentStore<Record<string, FeedbackInput>>({
   name: 'feedbackInput',
   version: 1,
-  schema: z.record(z.string(), feedbackInputSchema),
+  schema: createRecordSchema(feedbackInputSchema),
   initialValue: {},
 });
 

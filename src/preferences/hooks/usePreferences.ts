@@ -1,24 +1,25 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { createIntegerSchema, dateSchema } from '@/services/validation';
 import { createPersistentStore, getStoreValue, updateStore, useStoreValue } from '@/storage/persistentStore';
 
 export const MIN_DAILY_GOAL = 5;
 export const MAX_DAILY_GOAL = 100;
 
-const preferencesSchema = z.object({
-  hasCompletedOnboarding: z.boolean(),
-  theme: z.enum(['system', 'light', 'dark']),
-  dailyGoal: z.int().min(MIN_DAILY_GOAL).max(MAX_DAILY_GOAL),
-  reminderEnabled: z.boolean(),
+const preferencesSchema = v.object({
+  hasCompletedOnboarding: v.boolean(),
+  theme: v.picklist(['system', 'light', 'dark']),
+  dailyGoal: createIntegerSchema(MIN_DAILY_GOAL, MAX_DAILY_GOAL),
+  reminderEnabled: v.boolean(),
   /** Local time as HH:mm. */
-  reminderTime: z.iso.time({ precision: -1 }),
-  holdsInlandLicence: z.boolean(),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+  holdsInlandLicence: v.boolean(),
   /** Local date as YYYY-MM-DD. */
-  examDate: z.iso.date().nullable(),
-  namesLightColours: z.boolean(),
+  examDate: v.nullable(dateSchema),
+  namesLightColours: v.boolean(),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 export const preferencesStore = createPersistentStore<Preferences>({
   name: 'preferences',

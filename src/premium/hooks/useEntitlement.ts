@@ -1,17 +1,18 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { StoreEntitlement } from '@/services/billing';
+import { utcTimestampSchema } from '@/services/validation';
 import { createPersistentStore, getStoreValue, updateStore, useStoreValue } from '@/storage/persistentStore';
 
-const cachedEntitlementSchema = z.object({
-  premium: z.boolean(),
-  expiresAt: z.iso.datetime().nullable(),
-  isExpiryEstimated: z.boolean().optional(),
-  isPending: z.boolean().optional(),
-  lastVerifiedAt: z.iso.datetime().nullable(),
+const cachedEntitlementSchema = v.object({
+  premium: v.boolean(),
+  expiresAt: v.nullable(utcTimestampSchema),
+  isExpiryEstimated: v.optional(v.boolean()),
+  isPending: v.optional(v.boolean()),
+  lastVerifiedAt: v.nullable(utcTimestampSchema),
 });
 
-export type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
+export type CachedEntitlement = v.InferOutput<typeof cachedEntitlementSchema>;
 
 export const entitlementStore = createPersistentStore<CachedEntitlement>({
   name: 'entitlement',

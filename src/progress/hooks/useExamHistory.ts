@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistentStore, updateStore } from '@/storage/persistentStore';
 import { useFocusedStoreValue } from '@/storage/useFocusedStoreValue';
@@ -8,7 +8,7 @@ import { type FinishedAttempt, finishedAttemptSchema } from '../finishedAttempt'
 export const examHistoryStore = createPersistentStore<{ attempts: FinishedAttempt[] }>({
   name: 'examHistory',
   version: 1,
-  schema: z.object({ attempts: z.array(finishedAttemptSchema) }),
+  schema: v.object({ attempts: v.array(finishedAttemptSchema) }),
   initialValue: { attempts: [] },
 });
 

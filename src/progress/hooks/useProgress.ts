@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { createRecordSchema } from '@/services/validation';
 import { createPersistentStore, getStoreValue, updateStore } from '@/storage/persistentStore';
 import { useFocusedStoreValue } from '@/storage/useFocusedStoreValue';
 
@@ -7,14 +8,14 @@ import { applyAnswerToCard, type Cards, cardSchema, type CardState, getCard } fr
 import { dailyLogSchema, formatDayKey, getDailyLog, incrementDailyLog } from '../dailyLog';
 
 // One record holds cards, logs and applied attempts, so a single write changes them atomically.
-const progressSchema = z.object({
-  cards: z.record(z.string(), cardSchema),
-  dailyLogs: z.record(z.string(), dailyLogSchema),
+const progressSchema = v.object({
+  cards: createRecordSchema(cardSchema),
+  dailyLogs: createRecordSchema(dailyLogSchema),
   /** Exam attempts whose answers the cards and logs already include. */
-  appliedAttemptIds: z.array(z.string()),
+  appliedAttemptIds: v.array(v.string()),
 });
 
-export type Progress = z.infer<typeof progressSchema>;
+export type Progress = v.InferOutput<typeof progressSchema>;
 export type GradedAnswer = { questionId: string; isCorrect: boolean };
 
 export const progressStore = createPersistentStore<Progress>({

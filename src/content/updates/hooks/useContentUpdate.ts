@@ -1,6 +1,7 @@
+import * as v from 'valibot';
 import { proxy, ref, useSnapshot } from 'valtio';
-import { z } from 'zod';
 
+import { integerSchema } from '@/services/validation';
 import { createPersistentStore, getStoreValue, updateStore, useStoreValue } from '@/storage/persistentStore';
 
 import { contentLock } from '../../contentLock';
@@ -8,14 +9,14 @@ import { getContent, setContent, useContent } from '../../hooks/useContent';
 import type { ContentBundle } from '../../schema';
 import { compareContent, type ContentChanges, contentChangesSchema } from '../contentChanges';
 
-const contentUpdateSchema = z.object({
+const contentUpdateSchema = v.object({
   /** The last downloaded version that was applied, or 0. A stored bundle above it is still pending. */
-  appliedVersion: z.int(),
+  appliedVersion: integerSchema,
   /** What `appliedVersion` changed, until the banner is dismissed. */
-  unseenChanges: contentChangesSchema.optional(),
+  unseenChanges: v.optional(contentChangesSchema),
 });
 
-export const contentUpdateStore = createPersistentStore<z.infer<typeof contentUpdateSchema>>({
+export const contentUpdateStore = createPersistentStore<v.InferOutput<typeof contentUpdateSchema>>({
   name: 'contentUpdate',
   version: 1,
   schema: contentUpdateSchema,
