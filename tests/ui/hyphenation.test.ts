@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import germanPatterns from 'hyphen/patterns/de-1996';
 
 import { hyphenateSegments, hyphenateText } from '@/ui/hyphenation';

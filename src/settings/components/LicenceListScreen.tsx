@@ -27,7 +27,9 @@ export function LicenceListScreen(): ReactNode {
         bottomInset={insets.bottom}
         renderRow={({ id, licence }) => (
           <ListRow
-            title={id}
+            // The zero-width space allows a line break after the scope of a package name.
+            title={id.replace('/', '/\u200B')}
+            label={`${id}, ${formatLicence(licence)}`}
             subtitle={formatLicence(licence)}
             onPress={() => router.navigate({ pathname: '/settings/licence', params: { id } })}
           />
