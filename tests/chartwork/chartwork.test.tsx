@@ -82,8 +82,8 @@ it('restores the part, the score and the typed text after a restart', async () =
 });
 
 it.each([
-  [7, 'Bestanden', 'Bisher 1 von 1 bestanden'],
-  [6, 'Nicht bestanden', 'Bisher 0 von 1 bestanden'],
+  [7, 'Bestanden', 'Bisher 1 von 1 Aufgabe bestanden'],
+  [6, 'Nicht bestanden', 'Bisher 0 von 1 Aufgabe bestanden'],
 ])('ends with %i correct parts as "%s"', async (correctCount, title, statistics) => {
   const results = Array.from({ length: 8 }, (_, index) => (index < correctCount ? CORRECT : INCORRECT));
   const services = await launchTask({ partIndex: 8, results });

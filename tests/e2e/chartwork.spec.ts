@@ -112,6 +112,15 @@ test('a cross fix can be constructed from two lines', async ({ page }) => {
   await expect(page.getByText('Richtig', { exact: true })).toBeVisible();
 });
 
+test('a small phone shows the zoom buttons only above the collapsed sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPart(page, 1, 0);
+  await page.getByRole('switch', { name: 'Linie' }).waitFor();
+  await expect(page.getByRole('button', { name: 'Vergrößern' })).toBeHidden();
+  await tapControl(page, 'Mehr Karte');
+  await expect(page.getByRole('button', { name: 'Vergrößern' })).toBeVisible();
+});
+
 test('choosing a tool on a small phone collapses the sheet', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await drawLeg(page);

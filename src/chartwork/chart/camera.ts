@@ -23,7 +23,7 @@ const MAX_FIT_SCALE = 2.2;
  * up to the top of the toolbar plus the 66 points of a drag handle, which hangs below its vertex.
  */
 const FIT_PADDING = { top: 66, bottom: 138, side: 85 };
-const MAX_PADDING_FRACTION = 2 / 3;
+const MAX_PADDING_FRACTION = 0.8;
 
 function clampValue(value: number, min: number, max: number): number {
   'worklet';

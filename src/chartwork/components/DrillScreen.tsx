@@ -8,6 +8,7 @@ import { closeScreen } from '@/ui/navigation';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ResultHeader } from '@/ui/ResultHeader';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
@@ -18,6 +19,7 @@ import { getCorrectCount } from '../tasks/attempt';
 import { createDrill, DRILL_TITLES, type DrillKind } from '../tasks/createDrill';
 import { createSeed } from '../tasks/random';
 import type { Question } from '../tasks/types';
+import { DrillPrompt } from './DrillPrompt';
 import { ProgressHeader } from './ProgressHeader';
 import { AnswerForm } from './question/AnswerForm';
 import { WorkedSolution } from './question/WorkedSolution';
@@ -35,10 +37,10 @@ function DrillSummary({ title, drill, onRestart }: { title: string; drill: Drill
     <Screen
       header={<ScreenHeader dismiss="close" />}
       footer={
-        <>
-          <Button label="Noch eine Runde" maxFontSizeMultiplier={1.3} onPress={onRestart} />
-          <Button label="Fertig" maxFontSizeMultiplier={1.3} variant="plain" isCompact onPress={closeScreen} />
-        </>
+        <Row>
+          <Button label="Noch einmal" maxFontSizeMultiplier={1.3} variant="secondary" onPress={onRestart} />
+          <Button label="Fertig" maxFontSizeMultiplier={1.3} onPress={closeScreen} style={styles.flexible} />
+        </Row>
       }
     >
       <ResultHeader
@@ -86,7 +88,7 @@ export function DrillScreen({ kind }: { kind: DrillKind }): ReactNode {
       isScrollable={false}
       header={<ProgressHeader currentIndex={questionIndex} totalCount={questions.length} results={results} />}
     >
-      <View style={[styles.body, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      <View style={[styles.flexible, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         <Text variant="heading" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
           {question.title}
         </Text>
@@ -103,6 +105,7 @@ export function DrillScreen({ kind }: { kind: DrillKind }): ReactNode {
           <AnswerForm
             question={question}
             inputs={inputs}
+            promptCard={<DrillPrompt question={question} />}
             autoFocus
             onInputsChange={(newInputs) => setDrill({ ...drill, inputs: newInputs })}
             onGraded={(newResults) => setDrill({ ...drill, results: [...results, newResults] })}
@@ -114,6 +117,6 @@ export function DrillScreen({ kind }: { kind: DrillKind }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  flexible: { flex: 1 },
   title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

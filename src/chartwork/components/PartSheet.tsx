@@ -66,6 +66,6 @@ const useStyles = defineStyles((colors) => ({
   },
   header: { paddingHorizontal: spacing.lg },
   toggle: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   summary: { paddingHorizontal: spacing.lg },
 }));

@@ -6,10 +6,13 @@ import Svg from 'react-native-svg';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { formatCount } from '@/ui/format';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
+import { radius, spacing } from '@/ui/tokens';
 
 import { startAttempt, useChartwork } from '../hooks/useChartwork';
 import { PART_COUNT, REQUIRED_CORRECT_COUNT } from '../tasks/attempt';
@@ -43,6 +46,7 @@ export function TaskCard(): ReactNode {
   const { attempt, completedCount, passedCount } = useChartwork();
   const services = useServices();
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+  const isCompact = useIsCompactLayout();
   const runningAttempt = attempt && attempt.partIndex < PART_COUNT ? attempt : undefined;
 
   function startTask(): void {
@@ -53,9 +57,9 @@ export function TaskCard(): ReactNode {
 
   return (
     <View style={styles.card}>
-      <ChartPreview />
+      {!isCompact && <ChartPreview />}
       <Card>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
           {runningAttempt ? createTask(runningAttempt.seed).title : 'Aufgabe in der Seekarte'}
         </Text>
         <Text variant="secondary" color="textSecondary">
@@ -63,19 +67,22 @@ export function TaskCard(): ReactNode {
             ? `Du bist bei Teil ${runningAttempt.partIndex + 1} von ${PART_COUNT}.`
             : `Wie in der Prüfung: ${PART_COUNT} Teile, mit ${REQUIRED_CORRECT_COUNT} richtigen bestehst du. Jede Aufgabe ist neu, und alle sind gratis.`}
         </Text>
-        {completedCount > 0 && (
-          <Text variant="secondaryStrong">{`Bisher ${passedCount} von ${completedCount} bestanden`}</Text>
-        )}
+        {runningAttempt && <ProgressBar fraction={runningAttempt.partIndex / PART_COUNT} />}
         {runningAttempt ? (
           <>
-            <Button label="Aufgabe fortsetzen" onPress={openTask} />
+            <Button label="Aufgabe fortsetzen" maxFontSizeMultiplier={1.4} onPress={openTask} style={styles.action} />
             <Button label="Neue Aufgabe" variant="plain" isCompact onPress={() => setIsConfirmingRestart(true)} />
           </>
         ) : (
           <>
-            <Button label="Aufgabe starten" onPress={startTask} />
+            <Button label="Aufgabe starten" maxFontSizeMultiplier={1.4} onPress={startTask} style={styles.action} />
             {attempt && <Button label="Letztes Ergebnis" variant="plain" isCompact onPress={openTask} />}
           </>
+        )}
+        {completedCount > 0 && (
+          <Text variant="secondary" color="textSecondary" isCentered>
+            {`Bisher ${passedCount} von ${formatCount(completedCount, 'Aufgabe', 'Aufgaben')} bestanden`}
+          </Text>
         )}
       </Card>
       {isConfirmingRestart && (
@@ -95,4 +102,5 @@ export function TaskCard(): ReactNode {
 const useStyles = defineStyles((colors) => ({
   card: { borderRadius: radius.hero, overflow: 'hidden', backgroundColor: colors.surface },
   preview: { height: 160 },
+  action: { marginTop: spacing.sm },
 }));

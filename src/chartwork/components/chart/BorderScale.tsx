@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { type Axis, type BorderTick, getAxisOffset, getBorderTicks } from '../../chart/borderTicks';
 import type { Camera } from '../../chart/camera';
@@ -14,6 +14,12 @@ import type { RegionProps } from './RegionSvg';
 const { ink, paper, annotation } = CHART_COLORS;
 
 export const BORDER_THICKNESS: Record<Axis, number> = { latitude: 38, longitude: 28 };
+
+/** Screen points beside the corner over which a label fades out. */
+const FADE_LENGTH = 20;
+const FADE_DIRECTIONS = { latitude: { x2: 0, y2: 1 }, longitude: { x2: 1, y2: 0 } };
+/** Screen points across a scale that its labels take, without the ticks. */
+const LABEL_THICKNESS: Record<Axis, number> = { latitude: 25, longitude: 15 };
 
 type BorderScaleProps = RegionProps & { axis: Axis; liveCamera: SharedValue<Camera>; cursor: Position | undefined };
 
@@ -89,11 +95,24 @@ export function BorderScale({ axis, region, scale, liveCamera, cursor }: BorderS
   );
 }
 
-/** Covers the corner where the two scales overlap. */
+/** Covers the corner where the two scales overlap. Labels fade out beside it, because a clipped 6 reads as a 3. */
 export function BorderCorner(): ReactNode {
+  const { latitude: width, longitude: height } = BORDER_THICKNESS;
+  const gradientId = useId();
   return (
-    <View aria-hidden style={styles.strip}>
-      <Svg width={BORDER_THICKNESS.latitude} height={BORDER_THICKNESS.longitude}>
+    <View aria-hidden style={styles.corner}>
+      <Svg width={width + FADE_LENGTH} height={height + FADE_LENGTH}>
+        <Defs>
+          {Object.entries(FADE_DIRECTIONS).map(([axis, direction]) => (
+            <LinearGradient key={axis} id={gradientId + axis} x1={0} y1={0} {...direction}>
+              <Stop offset={0.3} stopColor={paper} />
+              <Stop offset={1} stopColor={paper} stopOpacity={0} />
+            </LinearGradient>
+          ))}
+        </Defs>
+        <Rect width={width} height={height} fill={paper} />
+        <Rect x={width} width={FADE_LENGTH} height={LABEL_THICKNESS.longitude} fill={`url(#${gradientId}longitude)`} />
+        <Rect y={height} width={LABEL_THICKNESS.latitude} height={FADE_LENGTH} fill={`url(#${gradientId}latitude)`} />
         <Path d="M3 2L35 26" stroke={CHART_COLORS.grid} strokeWidth={0.6} />
         <ChartLabel x={10} y={24} isStrong>
           N
@@ -116,6 +135,7 @@ const styles = StyleSheet.create({
     borderColor: ink,
     pointerEvents: 'none',
   },
+  corner: { position: 'absolute', pointerEvents: 'none' },
   latitudeStrip: { bottom: 0, width: BORDER_THICKNESS.latitude, borderRightWidth: StyleSheet.hairlineWidth },
   longitudeStrip: { right: 0, height: BORDER_THICKNESS.longitude, borderBottomWidth: StyleSheet.hairlineWidth },
   canvas: { position: 'absolute' },

@@ -91,24 +91,34 @@ function Toolbar({ tools }: { tools: ChartTools }): ReactNode {
 type ChartControlsProps = {
   tools: ChartTools;
   scale: number;
+  hasZoomButtons: boolean;
   onZoom: (factor: number) => void;
   onShowFocus: () => void;
 };
 
-export function ChartControls({ tools, scale, onZoom, onShowFocus }: ChartControlsProps): ReactNode {
+export function ChartControls({ tools, scale, hasZoomButtons, onZoom, onShowFocus }: ChartControlsProps): ReactNode {
   const styles = useStyles();
   return (
     <>
       <ToolStatus tools={tools} />
       <Toolbar tools={tools} />
       <View style={[styles.group, styles.zoom]}>
-        <IconButton icon="add" label="Vergrößern" isDisabled={scale >= MAX_SCALE} onPress={() => onZoom(ZOOM_STEP)} />
-        <IconButton
-          icon="remove"
-          label="Verkleinern"
-          isDisabled={scale <= MIN_SCALE}
-          onPress={() => onZoom(1 / ZOOM_STEP)}
-        />
+        {hasZoomButtons && (
+          <>
+            <IconButton
+              icon="add"
+              label="Vergrößern"
+              isDisabled={scale >= MAX_SCALE}
+              onPress={() => onZoom(ZOOM_STEP)}
+            />
+            <IconButton
+              icon="remove"
+              label="Verkleinern"
+              isDisabled={scale <= MIN_SCALE}
+              onPress={() => onZoom(1 / ZOOM_STEP)}
+            />
+          </>
+        )}
         <IconButton icon="scan-outline" label="Ausschnitt der Aufgabe zeigen" onPress={onShowFocus} />
       </View>
     </>

@@ -69,15 +69,16 @@ function SolutionShape({ drawing, scale }: { drawing: SolutionDrawing; scale: nu
   );
 }
 
-export function SolutionLayer({ drawings, scale }: { drawings: SolutionDrawing[]; scale: number }): ReactNode {
+type SolutionLayerProps = { drawings: SolutionDrawing[]; scale: number; hasTags: boolean };
+
+export function SolutionLayer({ drawings, scale, hasTags }: SolutionLayerProps): ReactNode {
   return (
     <>
       {drawings.map((drawing, index) => (
         <SolutionShape key={index} drawing={drawing} scale={scale} />
       ))}
-      {layOutSolutionTags(drawings, scale).map((tag, index) => (
-        <TagShape key={index} tag={tag} scale={scale} />
-      ))}
+      {hasTags &&
+        layOutSolutionTags(drawings, scale).map((tag, index) => <TagShape key={index} tag={tag} scale={scale} />)}
     </>
   );
 }

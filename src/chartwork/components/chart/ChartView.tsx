@@ -23,6 +23,8 @@ import { type RegionProps, RegionSvg } from './RegionSvg';
 const WHOLE_CHART = { x: 0, y: 0, width: CHART_WIDTH, height: CHART_HEIGHT };
 /** Below this height, as above an open keyboard, the controls would cover the chart. */
 const MIN_CONTROLS_HEIGHT = 170;
+/** Below this height the zoom buttons would reach the tool status. Collapsing the sheet shows them. */
+const MIN_ZOOM_BUTTONS_HEIGHT = 250;
 const LINE_HANDLE_LABELS = ['Anfang der Linie', 'Ende der Linie'];
 
 type ChartViewProps = {
@@ -43,12 +45,13 @@ function Overlay({
   isOverlayFaded,
 }: RegionProps & Omit<ChartViewProps, 'focus'>): ReactNode {
   const lineStart = tools.placement?.tool === 'line' ? tools.placement.start : undefined;
+  const isFaded = isOverlayFaded && !tools.selectedAnnotation;
   return (
     <RegionSvg region={region} scale={scale}>
       {highlights.map((position, index) => (
         <HighlightRing key={index} position={position} scale={scale} />
       ))}
-      <G opacity={isOverlayFaded && !tools.selectedAnnotation ? 0.2 : 1}>
+      <G opacity={isFaded ? 0.2 : 1}>
         {tools.annotations.map((annotation, index) => (
           <AnnotationShape
             key={index}
@@ -57,7 +60,7 @@ function Overlay({
             scale={scale}
           />
         ))}
-        <SolutionLayer drawings={drawings} scale={scale} />
+        <SolutionLayer drawings={drawings} scale={scale} hasTags={!isFaded} />
       </G>
       {lineStart && (
         <AnnotationShape annotation={{ kind: 'marker', position: lineStart }} isSelected={false} scale={scale} />
@@ -124,7 +127,13 @@ function ChartViewport({ viewport, focus, ...overlayProps }: ChartViewProps & { 
       <BorderScale axis="longitude" region={region} scale={scale} liveCamera={liveCamera} cursor={cursor} />
       <BorderCorner />
       {height >= MIN_CONTROLS_HEIGHT && (
-        <ChartControls tools={tools} scale={scale} onZoom={zoomBy} onShowFocus={showFocus} />
+        <ChartControls
+          tools={tools}
+          scale={scale}
+          hasZoomButtons={height >= MIN_ZOOM_BUTTONS_HEIGHT}
+          onZoom={zoomBy}
+          onShowFocus={showFocus}
+        />
       )}
     </>
   );

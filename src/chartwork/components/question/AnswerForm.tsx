@@ -25,6 +25,8 @@ type AnswerFormProps = {
   question: Question;
   inputs: string[];
   selectedAnnotation?: Annotation;
+  /** Replaces the plain prompt. */
+  promptCard?: ReactNode;
   /** Opens the keyboard for the first field. */
   autoFocus?: boolean;
   onInputsChange: (inputs: string[]) => void;
@@ -36,6 +38,7 @@ export function AnswerForm({
   question,
   inputs,
   selectedAnnotation,
+  promptCard,
   autoFocus = false,
   onInputsChange,
   onGraded,
@@ -95,14 +98,16 @@ export function AnswerForm({
         onLayout={revealActiveField}
         onContentSizeChange={revealActiveField}
       >
-        <Text variant="answer">
-          {prompt}
-          {tolerance !== undefined && (
-            <Text variant="secondary" color="textSecondary">
-              {` ${tolerance}.`}
-            </Text>
-          )}
-        </Text>
+        {promptCard ?? (
+          <Text variant="answer">
+            {prompt}
+            {tolerance !== undefined && (
+              <Text variant="secondary" color="textSecondary">
+                {` ${tolerance}.`}
+              </Text>
+            )}
+          </Text>
+        )}
         <View style={styles.fields} onLayout={({ nativeEvent }) => (fieldsOffset.current = nativeEvent.layout.y)}>
           {fields.map((field, index) => (
             <View

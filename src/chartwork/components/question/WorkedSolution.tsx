@@ -50,7 +50,7 @@ export function WorkedSolution({ question, results, nextAction }: WorkedSolution
         <Card style={[styles.verdict, { backgroundColor: colors[`${tone}Container`] }]}>
           <Row>
             <Icon name={tone === 'correct' ? 'checkmark-circle' : 'close-circle'} color={tone} />
-            <Text variant="bodyStrong" color={tone} style={styles.verdictText}>
+            <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.3} style={styles.verdictText}>
               {getVerdict(results)}
             </Text>
           </Row>
