@@ -9,6 +9,7 @@ import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 
 const FOOTER_BUTTON_SIZE = 52;
@@ -17,6 +18,7 @@ type FeedbackPanelProps = {
   config: LightConfig;
   selectedIndex: number;
   isDaylight: boolean;
+  bottomPadding: number;
   onToggleDaylight(): void;
   onContinue(): void;
 };
@@ -25,9 +27,11 @@ export function FeedbackPanel({
   config,
   selectedIndex,
   isDaylight,
+  bottomPadding,
   onToggleDaylight,
   onContinue,
 }: FeedbackPanelProps): ReactNode {
+  const colors = useColors();
   const isCorrect = selectedIndex === config.correctIndex;
   const tone = isCorrect ? 'correct' : 'incorrect';
   return (
@@ -51,7 +55,7 @@ export function FeedbackPanel({
           )}
         </Card>
       </ScrollView>
-      <Row style={styles.footer}>
+      <Row style={[styles.footer, { borderColor: colors.border, paddingBottom: bottomPadding }]}>
         <IconButton
           icon={isDaylight ? 'moon' : 'sunny'}
           label={isDaylight ? 'Bei Nacht ansehen' : 'Bei Tag ansehen'}
@@ -68,14 +72,14 @@ export function FeedbackPanel({
           size={FOOTER_BUTTON_SIZE}
           onPress={() => openArticle(config.wikiId)}
         />
-        <Button label="Weiter" onPress={onContinue} style={styles.flexible} />
+        <Button label="Weiter" maxFontSizeMultiplier={1.5} onPress={onContinue} style={styles.flexible} />
       </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, borderTopWidth: StyleSheet.hairlineWidth },
   flexible: { flex: 1 },
 });

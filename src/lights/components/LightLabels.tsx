@@ -76,7 +76,7 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: spacing.sm,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.onBrandTrack,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.background,
   },
   text: { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_LINE_HEIGHT },
 }));

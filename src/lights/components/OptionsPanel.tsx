@@ -7,11 +7,11 @@ import { spacing } from '@/ui/tokens';
 
 import type { Task } from '../round';
 
-type OptionsPanelProps = { task: Task; onSelect(optionIndex: number): void };
+type OptionsPanelProps = { task: Task; bottomPadding: number; onSelect(optionIndex: number): void };
 
-export function OptionsPanel({ task, onSelect }: OptionsPanelProps): ReactNode {
+export function OptionsPanel({ task, bottomPadding, onSelect }: OptionsPanelProps): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}>
       <Text variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
         Was siehst du?
       </Text>

@@ -12,7 +12,6 @@ import { ResultHeader } from '@/ui/ResultHeader';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
-import { spacing } from '@/ui/tokens';
 
 import { ConfigThumbnail } from './ConfigThumbnail';
 
@@ -29,9 +28,9 @@ export function RoundSummary({ scenario, missedIds, onRestart }: RoundSummaryPro
     <Screen
       header={<ScreenHeader dismiss="close" title={title} />}
       footer={
-        <Row style={styles.buttons}>
-          <Button label="Noch einmal" variant="secondary" onPress={onRestart} style={styles.button} />
-          <Button label="Fertig" onPress={closeScreen} style={styles.button} />
+        <Row>
+          <Button label="Noch einmal" variant="secondary" maxFontSizeMultiplier={1.3} onPress={onRestart} />
+          <Button label="Fertig" maxFontSizeMultiplier={1.3} onPress={closeScreen} style={styles.primaryButton} />
         </Row>
       }
     >
@@ -61,4 +60,4 @@ export function RoundSummary({ scenario, missedIds, onRestart }: RoundSummaryPro
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap', rowGap: spacing.sm }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ primaryButton: { flex: 1 } });

@@ -1,7 +1,7 @@
 import { countBy } from 'es-toolkit/array/countBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { LightConfig, LightScenario } from '@/content/scenarioSchema';
 import { openSimulator } from '@/questions/questionLinks';
@@ -48,5 +48,12 @@ export function ScenarioCard({ scenario: { id, title, configurations } }: { scen
 }
 
 const useStyles = defineStyles((colors) => ({
-  card: { backgroundColor: colors.surface, borderRadius: radius.card, overflow: 'hidden' },
+  // Without the border the night sky merges with the dark background.
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
 }));

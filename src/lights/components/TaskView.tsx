@@ -41,6 +41,7 @@ export function TaskView({ header, task, selectedIndex, onSelect, onContinue }: 
   const orbit = useOrbit(task);
   const [viewport, setViewport] = useState<Viewport>();
   const [isDaylight, setIsDaylight] = useState(false);
+  const bottomPadding = Math.max(insets.bottom, spacing.md);
   const { config } = task;
   const isAnswered = selectedIndex !== undefined;
   const camera = getCamera(config.hull, orbit.bearingDeg, viewport ?? SMALLEST_VIEWPORT);
@@ -60,7 +61,7 @@ export function TaskView({ header, task, selectedIndex, onSelect, onContinue }: 
   }
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
       {viewport && (
         <Scene config={config} viewport={viewport} orbit={orbit} isAnswered={isAnswered} isDaylight={isDaylight} />
@@ -85,17 +86,18 @@ export function TaskView({ header, task, selectedIndex, onSelect, onContinue }: 
         />
       </GestureDetector>
       <AspectBar orbit={orbit} />
-      <View style={styles.panel}>
+      <View style={[styles.panel, { flexBasis: PANEL_HEIGHT + bottomPadding }]}>
         {isAnswered ? (
           <FeedbackPanel
             config={config}
             selectedIndex={selectedIndex}
             isDaylight={isDaylight}
+            bottomPadding={bottomPadding}
             onToggleDaylight={() => setIsDaylight(!isDaylight)}
             onContinue={handleContinue}
           />
         ) : (
-          <OptionsPanel task={task} onSelect={onSelect} />
+          <OptionsPanel task={task} bottomPadding={bottomPadding} onSelect={onSelect} />
         )}
       </View>
     </View>
@@ -105,5 +107,5 @@ export function TaskView({ header, task, selectedIndex, onSelect, onContinue }: 
 const useStyles = defineStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   viewport: { flexGrow: 1, flexBasis: SMALLEST_VIEWPORT.height },
-  panel: { flexBasis: PANEL_HEIGHT, flexShrink: 1, minHeight: 0 },
+  panel: { flexShrink: 1, minHeight: 0 },
 }));
