@@ -44,7 +44,7 @@ test('paywall with a slow store', async ({ page }) => {
 async function closePaywall(page) {
   await page.getByRole('button', { name: 'Abonnieren' }).waitFor();
   await page.getByRole('button', { name: 'Schließen', exact: true }).last().click();
-  await page.getByRole('button', { name: /^(Premium ansehen|Für heute geschafft)/ }).waitFor();
+  await page.getByRole('button', { name: /^(Premium ansehen|Tageslimit erreicht)/ }).waitFor();
 }
 
 for (const [name, url] of [

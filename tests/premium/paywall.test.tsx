@@ -57,7 +57,7 @@ describe('free quota', () => {
     await launchApp('/practice?ids=B-2', createQuotaServices(10));
     await pressButton('Schließen');
 
-    expect(screen.getByText('Für heute geschafft')).toBeVisible();
+    expect(screen.getByText('Tageslimit erreicht')).toBeVisible();
   });
 
   it('acceptance check 4: unlocks the open screen at local midnight', async () => {

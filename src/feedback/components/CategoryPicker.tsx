@@ -27,7 +27,12 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
             onPress={() => onChange(category)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Text variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+            <Text
+              variant="secondaryStrong"
+              color={isSelected ? 'primary' : 'text'}
+              isCentered
+              maxFontSizeMultiplier={1.5}
+            >
               {FEEDBACK_CATEGORY_LABELS[category]}
             </Text>
           </Touchable>
@@ -43,11 +48,13 @@ const useStyles = defineStyles((colors) => ({
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
-    // The largest padding at which the three options share one row on 320 points.
-    paddingHorizontal: 6,
+    // The largest padding at which the three options share one row on 360 points.
+    paddingHorizontal: 10,
+    borderWidth: 2,
+    borderColor: colors.surface,
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
-  selectedOption: { backgroundColor: colors.primary },
+  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -27,15 +28,32 @@ export function SubmissionResult({ draft, onCompose, onEdit }: SubmissionResultP
       header={<ScreenHeader dismiss="close" title="Feedback" />}
       footer={
         state === 'failed' ? (
-          <Button label="Nachricht bearbeiten" onPress={() => onEdit(draft.id)} />
+          <Button label="Nachricht bearbeiten" maxFontSizeMultiplier={1.4} onPress={() => onEdit(draft.id)} />
         ) : (
           <Button label="Fertig" onPress={closeScreen} />
         )
       }
     >
-      <EmptyState icon={icon} tone={tone} title={title} message={message} />
-      <Button label="Neue Nachricht" icon="create-outline" variant="plain" onPress={onCompose} />
+      <View style={styles.status}>
+        {/* The wrapper keeps EmptyState from growing, so the button stays next to its message. */}
+        <View>
+          <EmptyState icon={icon} tone={tone} title={title} message={message} />
+        </View>
+        <Button
+          label="Neue Nachricht"
+          icon="create-outline"
+          variant="secondary"
+          isCompact
+          onPress={onCompose}
+          style={styles.composeButton}
+        />
+      </View>
       <DraftList onEdit={onEdit} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, justifyContent: 'center' },
+  composeButton: { alignSelf: 'center' },
+});

@@ -22,10 +22,10 @@ export function ExamDateStep({ onNext, ...stepProps }: StepProps): ReactNode {
       {...stepProps}
       icon="calendar"
       title="Wann ist deine Prüfung?"
-      message={plan ? formatCountdown(plan) : 'Mit Termin bekommst du einen Lernplan.'}
+      message={plan ? formatCountdown(plan) : 'Danach richtet sich dein Lernplan.'}
       footer={
         examDate === null ? (
-          <Button label="Noch kein Termin" variant="secondary" onPress={onNext} />
+          <Button label="Noch kein Termin" variant="secondary" maxFontSizeMultiplier={1.6} onPress={onNext} />
         ) : (
           <Button label="Weiter" onPress={onNext} />
         )

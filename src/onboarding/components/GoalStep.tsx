@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DailyGoalStepper } from '@/preferences/components/DailyGoalStepper';
+import { usePreferences } from '@/preferences/hooks/usePreferences';
 import { FREE_QUESTIONS_PER_DAY } from '@/premium/access';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -12,6 +13,7 @@ import { spacing } from '@/ui/tokens';
 import { OnboardingStep, type StepProps } from './OnboardingStep';
 
 export function GoalStep({ onNext, ...stepProps }: StepProps): ReactNode {
+  const { dailyGoal } = usePreferences();
   return (
     <OnboardingStep
       {...stepProps}
@@ -26,10 +28,12 @@ export function GoalStep({ onNext, ...stepProps }: StepProps): ReactNode {
           Fragen pro Tag
         </Text>
       </Card>
-      <Notice
-        icon="information-circle"
-        message={`Gratis übst du ${FREE_QUESTIONS_PER_DAY} Fragen am Tag. Ein höheres Ziel erreichst du mit dem Gratisbogen oder mit Premium.`}
-      />
+      {dailyGoal > FREE_QUESTIONS_PER_DAY && (
+        <Notice
+          icon="information-circle"
+          message={`Gratis übst du ${FREE_QUESTIONS_PER_DAY} Fragen am Tag. Ein höheres Ziel erreichst du mit dem Gratisbogen oder mit Premium.`}
+        />
+      )}
     </OnboardingStep>
   );
 }

@@ -31,7 +31,8 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <Step
-      progressFraction={stepIndex / (STEPS.length - 1)}
+      stepNumber={stepIndex}
+      stepCount={STEPS.length - 1}
       onBack={() => setStepIndex(stepIndex - 1)}
       onNext={showNextStep}
     />

@@ -8,11 +8,11 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-/** On a lower window the icon would push the step's control out of view. */
-const MIN_HEIGHT_FOR_ICON = 700;
+/** On a lower window the icon and large text would push the step's control out of view. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
-/** What `OnboardingScreen` passes to every step. */
-export type StepProps = { progressFraction: number; onBack: () => void; onNext: () => void };
+/** What `OnboardingScreen` passes to every step. The welcome step has `stepNumber` 0 and is not counted. */
+export type StepProps = { stepNumber: number; stepCount: number; onBack: () => void; onNext: () => void };
 
 type OnboardingStepProps = Omit<StepProps, 'onNext'> & {
   icon: IconName;
@@ -23,7 +23,8 @@ type OnboardingStepProps = Omit<StepProps, 'onNext'> & {
 };
 
 export function OnboardingStep({
-  progressFraction,
+  stepNumber,
+  stepCount,
   onBack,
   icon,
   title,
@@ -31,22 +32,34 @@ export function OnboardingStep({
   footer,
   children,
 }: OnboardingStepProps): ReactNode {
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <Screen
       header={
-        <ScreenHeader onDismiss={onBack}>
-          <ProgressBar fraction={progressFraction} />
+        <ScreenHeader
+          onDismiss={onBack}
+          trailing={
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              isTabular
+              maxFontSizeMultiplier={1.4}
+            >{`${stepNumber} / ${stepCount}`}</Text>
+          }
+        >
+          <ProgressBar fraction={stepNumber / stepCount} />
         </ScreenHeader>
       }
       footer={footer}
     >
-      <View style={hasIcon ? styles.introduction : styles.shortIntroduction}>
-        {hasIcon && <IconBadge name={icon} size={56} />}
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+      <View style={isTall ? styles.introduction : styles.shortIntroduction}>
+        {isTall && <IconBadge name={icon} size={56} />}
+        <Text variant="title" role="heading" maxFontSizeMultiplier={isTall ? 1.3 : 1.1}>
           {title}
         </Text>
-        <Text color="textSecondary">{message}</Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={isTall ? 2 : 1.5}>
+          {message}
+        </Text>
       </View>
       {children}
     </Screen>

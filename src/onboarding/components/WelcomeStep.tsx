@@ -43,10 +43,10 @@ export function WelcomeStep({ onNext }: StepProps): ReactNode {
       <View style={styles.hero}>
         <BrandBackground />
         <Logo />
-        <Text variant="title" color="onBrand" role="heading">
+        <Text variant="title" color="onBrand" role="heading" maxFontSizeMultiplier={1.4}>
           Seeklar
         </Text>
-        <Text color="onBrandSecondary" isCentered>
+        <Text color="onBrandSecondary" isCentered maxFontSizeMultiplier={1.5}>
           Sicher durch die Theorieprüfung zum Sportbootführerschein See
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { openPaywall } from '../openPaywall';
 
 const LOCKED_TEXTS: Record<Resource['kind'], { title: string; message: string }> = {
   question: {
-    title: 'Für heute geschafft',
+    title: 'Tageslimit erreicht',
     message: `Du hast deine ${FREE_QUESTIONS_PER_DAY} Gratisfragen beantwortet. Morgen geht es weiter, mit Premium sofort.`,
   },
   sheet: {

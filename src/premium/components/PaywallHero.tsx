@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandBackground } from '@/ui/BrandBackground';
+import { useIsNarrowLayout } from '@/ui/compactLayout';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { radius, spacing } from '@/ui/tokens';
@@ -32,14 +33,22 @@ const TEXTS_BY_REASON = new Map<string | undefined, HeroTexts>(
 /** Says why the paywall opened. An unknown `reason` gets the general text. */
 export function PaywallHero({ reason }: { reason?: string }): ReactNode {
   const { title, message } = TEXTS_BY_REASON.get(reason) ?? DEFAULT_TEXTS;
+  // A smaller hero leaves the benefits visible above the price.
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isNarrow && styles.narrowHero]}>
       <BrandBackground />
-      <Icon name="sparkles" size={32} color="onBrandHighlight" />
-      <Text variant="title" color="onBrand" role="heading" isCentered maxFontSizeMultiplier={1.2}>
+      {!isNarrow && <Icon name="sparkles" size={32} color="onBrandHighlight" />}
+      <Text
+        variant={isNarrow ? 'heading' : 'title'}
+        color="onBrand"
+        role="heading"
+        isCentered
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </Text>
-      <Text variant="answer" color="onBrandSecondary" isCentered>
+      <Text variant="answer" color="onBrandSecondary" isCentered maxFontSizeMultiplier={1.5}>
         {message}
       </Text>
     </View>
@@ -55,4 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     overflow: 'hidden',
   },
+  narrowHero: { paddingVertical: spacing.lg },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '@/ui/Button';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { closeScreen } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { ResultHeader } from '@/ui/ResultHeader';
@@ -42,6 +43,7 @@ function PremiumOffer({ reason }: { reason?: string }): ReactNode {
   const { isPending } = useCachedEntitlement();
   const outcome = actionOutcome ?? (isPending ? 'pending' : undefined);
   const shownOutcome = outcome ?? (offer.status === 'unavailable' ? 'unavailable' : undefined);
+  const isCompact = useIsCompactLayout();
   const scrollRef = useRef<ScrollView>(null);
 
   // The notice is the first item, because the footer of a small screen has no room for it.
@@ -53,7 +55,7 @@ function PremiumOffer({ reason }: { reason?: string }): ReactNode {
     <Screen
       presentation="sheet"
       scrollRef={scrollRef}
-      header={<ScreenHeader dismiss="close" title="Seeklar Premium" />}
+      header={<ScreenHeader dismiss="close" title={isCompact ? 'Premium' : 'Seeklar Premium'} />}
       footer={
         outcome === 'pending' ? (
           <Button label="Verstanden" onPress={closeScreen} />

@@ -16,8 +16,11 @@ type PurchaseFooterProps = {
 /** Offers the purchase only together with the store's price. */
 export function PurchaseFooter({ offer, runningAction, onSubscribe, onRetry }: PurchaseFooterProps): ReactNode {
   if (offer.status === 'loading')
-    return <Button label="Preis wird geladen" isBusy variant="secondary" onPress={onRetry} />;
-  if (offer.status === 'unavailable') return <Button label="Erneut versuchen" icon="refresh" onPress={onRetry} />;
+    return (
+      <Button label="Preis wird geladen" isBusy variant="secondary" maxFontSizeMultiplier={1.4} onPress={onRetry} />
+    );
+  if (offer.status === 'unavailable')
+    return <Button label="Erneut versuchen" icon="refresh" maxFontSizeMultiplier={1.6} onPress={onRetry} />;
 
   const isPurchasing = runningAction === 'subscribe';
   return (

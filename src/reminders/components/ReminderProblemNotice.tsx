@@ -31,7 +31,7 @@ export function ReminderProblemNotice(): ReactNode {
       icon="notifications-off"
       tone="highlight"
       title={PERMISSION_TITLE}
-      message="Tippe hier und erlaube sie in den Systemeinstellungen."
+      message="Erlaube sie in den Einstellungen deines Geräts."
       onPress={() => void reminders.openSystemSettings()}
     />
   );

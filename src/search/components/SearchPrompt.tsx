@@ -17,7 +17,7 @@ export function SearchPrompt({ onSelectQuery, ...emptyStateProps }: SearchPrompt
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: insets.bottom + spacing.lg }}
     >
       <EmptyState {...emptyStateProps} />
       <View style={styles.examples}>
@@ -31,7 +31,7 @@ export function SearchPrompt({ onSelectQuery, ...emptyStateProps }: SearchPrompt
 
 const styles = StyleSheet.create({
   examples: {
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
