@@ -1,15 +1,22 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 import { subscribe } from 'valtio';
 
 import { getStoreValue, type PersistentStore } from './persistentStore';
 
-/** Subscribes only while the screen is focused, so a change does not re-render the screens beneath the current one. */
+/** A change re-renders only the focused screen. The screens beneath it read the value when they regain the focus. */
 export function useFocusedStoreValue<Value extends object>(store: PersistentStore<Value>): Value {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const subscribeWhileFocused = useCallback(
-    (onChange: () => void) => (isFocused ? subscribe(store.state, onChange, true) : () => {}),
-    [store, isFocused],
+    (onChange: () => void) => {
+      const unsubscribeFromStore = subscribe(store.state, () => navigation.isFocused() && onChange(), true);
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [store, navigation],
   );
   return useSyncExternalStore(subscribeWhileFocused, () => getStoreValue(store));
 }
