@@ -26,7 +26,7 @@ export function StartupErrorScreen({ status, onRetry }: StartupErrorScreenProps)
           icon="warning"
           tone="highlight"
           {...ERROR_TEXTS[status]}
-          action={{ label: 'Erneut versuchen', onPress: onRetry }}
+          action={status === 'readFailed' ? { label: 'Erneut versuchen', onPress: onRetry } : undefined}
         />
       </Screen>
     </SafeAreaProvider>

@@ -1,4 +1,6 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import * as v from 'valibot';
 
@@ -21,6 +23,11 @@ const EMPTY_LOG: DailyLog = { answeredCount: 0, freeAnsweredCount: 0 };
 /** The local calendar day as YYYY-MM-DD. */
 export function formatDayKey(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Calendar days from `now` to `dayKey`. Negative for a past day. */
+export function countDaysUntil(dayKey: string, now: Date): number {
+  return differenceInCalendarDays(parseISO(dayKey), now);
 }
 
 export function getDailyLog(dailyLogs: DailyLogs, date: Date): DailyLog {

@@ -32,7 +32,7 @@ export type PartEstimate = Omit<SheetPart, 'questionIds'> & {
   passProbability: number;
 };
 
-export type TopicPotential = { topic: Topic; readinessIfMastered: number };
+type TopicPotential = { topic: Topic; readinessIfMastered: number };
 
 export function getSheetParts({ basicIds, specificIds }: ExamSheet, variant: ExamVariant): SheetPart[] {
   const { minBasicCorrect, minSpecificCorrect } = EXAM_RULES[variant];

@@ -1,8 +1,7 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import { range } from 'es-toolkit/math/range';
 
 import { MAX_DAILY_GOAL, MIN_DAILY_GOAL } from '@/preferences/hooks/usePreferences';
+import { countDaysUntil } from '@/progress/dailyLog';
 
 import { groupIntoCohorts, projectCorrectProbability } from './projection';
 import {
@@ -46,7 +45,7 @@ function findLowestGoal(goals: number[], isSufficient: (goal: number) => boolean
 /** The lowest daily goal that reaches the target by the exam. It depends only on the present, so missed days raise it. */
 export function createStudyPlan(input: StudyPlanInput): StudyPlan {
   const { content, variant, now, examDate, answeredToday } = input;
-  const dayCount = differenceInCalendarDays(parseISO(examDate), now);
+  const dayCount = countDaysUntil(examDate, now);
   if (dayCount < 0) return { kind: 'past' };
   if (dayCount === 0) return { kind: 'today' };
 

@@ -10,6 +10,11 @@ export function formatReadiness(readiness: number): string {
   return percent < 1 ? `<\u00A0${formatPercent(1)}` : formatPercent(Math.min(percent, 99));
 }
 
+/** "5,9". Rounds down like `formatReadiness`. */
+export function formatExpectedScore(expectedCorrect: number): string {
+  return (Math.floor(10 * expectedCorrect) / 10).toFixed(1).replace('.', ',');
+}
+
 export function describeReadiness(readiness: number): string {
   if (readiness >= TARGET_READINESS) return 'Du bist seeklar';
   if (readiness >= LIKELY_READINESS) return 'Land in Sicht';

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
+import { insertNoBreakSpaces } from './noBreakSpaces';
 import { Text } from './Text';
 import { defineStyles } from './theme';
 import { radius, spacing } from './tokens';
@@ -62,7 +63,7 @@ export function AnswerOption({ displayIndex, text, state, isDisabled, onPress, r
         </View>
       )}
       <Text variant="answer" style={styles.text}>
-        {text}
+        {insertNoBreakSpaces(text)}
       </Text>
     </Touchable>
   );

@@ -8,10 +8,16 @@ import { Text } from './Text';
 import { defineStyles } from './theme';
 import { radius, spacing } from './tokens';
 
-type BottomSheetProps = { title: string; onClose: () => void; children: ReactNode };
+type BottomSheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** A modal sheet, visible while it is mounted. The scrim and Android's back button close it. */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -25,16 +31,17 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
     >
       <View style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.sheet}>
+        <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
           <Row style={styles.header}>
             <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={`${title} schließen`} background="track" onPress={onClose} />
           </Row>
-          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+          <ScrollView contentContainerStyle={styles.content} tabIndex={footer ? 0 : undefined}>
             {children}
           </ScrollView>
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </View>
     </Modal>
@@ -50,6 +57,7 @@ const useStyles = defineStyles((colors) => ({
     borderTopRightRadius: radius.hero,
   },
   header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
   title: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
 }));

@@ -25,10 +25,22 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   return (
-    <BottomSheet title={title} onClose={onCancel}>
+    <BottomSheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            maxFontSizeMultiplier={1.4}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="plain" maxFontSizeMultiplier={1.4} onPress={onCancel} />
+        </>
+      }
+    >
       <Text color="textSecondary">{message}</Text>
-      <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={onConfirm} />
-      <Button label={cancelLabel} variant="plain" onPress={onCancel} />
     </BottomSheet>
   );
 }

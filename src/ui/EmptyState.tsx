@@ -14,11 +14,11 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
   const isCompact = useIsCompactLayout();
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <IconBadge name={icon} tone={tone} size={isCompact ? 56 : 80} isRound />
+      {!isCompact && <IconBadge name={icon} tone={tone} size={80} isRound />}
       <Text variant="heading" role="heading" isCentered maxFontSizeMultiplier={1.8} style={styles.spaced}>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
+      <Text color="textSecondary" isCentered maxFontSizeMultiplier={1.6} style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} style={[styles.spaced, styles.action]} />}

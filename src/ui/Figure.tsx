@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
+import { Icon } from './Icon';
+import { Row } from './Row';
 import { Text } from './Text';
 import { radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -16,6 +18,12 @@ function EnlargedFigure({ svg, description, onClose }: FigureProps & { onClose: 
   const imageWidth = viewportWidth * ENLARGEMENT_FACTOR;
   return (
     <BottomSheet title="Abbildung" onClose={onClose}>
+      <Row>
+        <Icon name="swap-horizontal" size={18} color="textSecondary" />
+        <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          Wische, um alles zu sehen
+        </Text>
+      </Row>
       <ScrollView
         horizontal
         tabIndex={0}

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useId } from 'react';
+import { createContext, type ReactNode, type Ref, use, useId } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
@@ -22,6 +22,9 @@ type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   ref?: Ref<View>;
 };
 
+/** False disables every control in a subtree that is mounted but not yet in use. */
+export const IsInteractiveContext = createContext(true);
+
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
 
 /** The base of every control: role, label, pressed state and protection against double taps. */
@@ -31,9 +34,11 @@ export function Touchable({
   style,
   role = 'button',
   isRepeatable = true,
+  disabled,
   ...props
 }: TouchableProps): ReactNode {
   const controlId = useId();
+  const isInteractive = use(IsInteractiveContext);
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
     if (acceptTap({ controlId, isRepeatable, timeMs: Date.now(), x: nativeEvent.pageX, y: nativeEvent.pageY }))
@@ -44,6 +49,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      disabled={disabled || !isInteractive}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}

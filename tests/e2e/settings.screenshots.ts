@@ -9,7 +9,7 @@ test('settings', async ({ page }) => {
   await tapControl(page, 'Fertig');
   await tapControl(page, 'Lernstand zurücksetzen');
   await captureScreen(page, 'settings-reset');
-  await tapControl(page, 'Alles löschen');
+  await tapControl(page, 'Lernstand löschen');
   await captureScreen(page, 'settings-about');
 });
 

@@ -92,7 +92,7 @@ describe('reset', () => {
 
   it("clears cards and logs but keeps today's used quota", async () => {
     const storage = await openResetDialog();
-    await pressButton('Alles löschen');
+    await pressButton('Lernstand löschen');
 
     const { cards, dailyLogs } = storage.readStore(progressStore);
     expect({ cards, dailyLogs }).toEqual({
@@ -106,7 +106,7 @@ describe('reset', () => {
     services.storage.seedStore(examHistoryStore, { attempts: [createFinishedAttempt()] });
     await launchApp('/settings', services);
     await pressButton('Lernstand zurücksetzen');
-    await pressButton('Alles löschen');
+    await pressButton('Lernstand löschen');
 
     expect(services.storage.readStore(examHistoryStore).attempts).toEqual([]);
   });
@@ -116,14 +116,14 @@ describe('reset', () => {
     services.storage.seedStore(chartworkStore, { completedCount: 2, passedCount: 1 });
     await launchApp('/settings', services);
     await pressButton('Lernstand zurücksetzen');
-    await pressButton('Alles löschen');
+    await pressButton('Lernstand löschen');
 
     expect(services.storage.readStore(chartworkStore)).toMatchObject({ completedCount: 0, passedCount: 0 });
   });
 
   it('keeps the entitlement', async () => {
     const storage = await openResetDialog();
-    await pressButton('Alles löschen');
+    await pressButton('Lernstand löschen');
 
     expect(storage.readStore(entitlementStore).premium).toBe(true);
   });

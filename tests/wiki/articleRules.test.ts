@@ -1,6 +1,6 @@
+import { insertNoBreakSpaces } from '@/ui/noBreakSpaces';
 import { findSimulatorLinks } from '@/wiki/articleLinks';
 import { isLightOn, repeatPhases } from '@/wiki/lightPhases';
-import { insertNoBreakSpaces } from '@/wiki/typography';
 
 describe('findSimulatorLinks', () => {
   const content = {

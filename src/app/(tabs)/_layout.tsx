@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReminderTaps } from '@/reminders/hooks/useReminderTaps';
 import { useColors } from '@/ui/theme';
 import { fontFamily } from '@/ui/tokens';
+import { useIdleCallback } from '@/ui/useIdleCallback';
+import { prepareMarkdownParser } from '@/wiki/markdownParser';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -20,6 +22,7 @@ export default function TabsLayout(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useReminderTaps();
+  useIdleCallback(prepareMarkdownParser);
   return (
     <Tabs
       screenOptions={{

@@ -21,14 +21,18 @@ function formatCountdown(seconds: number): string {
 export function Countdown({ startedAt, durationSec }: AttemptTiming): ReactNode {
   const styles = useStyles();
   const { clock } = useServices();
-  const [now, setNow] = useState(clock.getCurrentTime);
-  const remainingSeconds = getRemainingSeconds({ startedAt, durationSec }, now);
+  const [remainingSeconds, setRemainingSeconds] = useState(() =>
+    getRemainingSeconds({ startedAt, durationSec }, clock.getCurrentTime()),
+  );
   const isWarning = remainingSeconds <= WARNING_SECONDS;
 
   useEffect(() => {
-    const interval = setInterval(() => setNow(clock.getCurrentTime()), POLL_INTERVAL_MS);
+    const interval = setInterval(
+      () => setRemainingSeconds(getRemainingSeconds({ startedAt, durationSec }, clock.getCurrentTime())),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(interval);
-  }, [clock]);
+  }, [clock, startedAt, durationSec]);
 
   useEffect(() => {
     if (isWarning) AccessibilityInfo.announceForAccessibility('Die letzten fünf Minuten laufen.');

@@ -18,6 +18,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
+import { useExamSession } from '../hooks/useExamSession';
 import { countPassedSheets, findBestAttempts, VARIANT_LABELS } from '../results';
 import { AttemptNotice } from './AttemptNotice';
 import { ExamHistory } from './ExamHistory';
@@ -30,6 +31,7 @@ export function ExamPickerScreen(): ReactNode {
   const { sheets } = useContent();
   const { holdsInlandLicence } = usePreferences();
   const attempts = useExamHistory();
+  const { runningAttempt } = useExamSession();
   const access = useAccess();
   const [selectedVariant, setSelectedVariant] = useState<ExamVariant>();
   const variant = selectedVariant ?? getDefaultVariant(holdsInlandLicence);
@@ -58,6 +60,7 @@ export function ExamPickerScreen(): ReactNode {
             sheetNumber={number}
             variant={variant}
             bestAttempt={bestAttempts.get(number)}
+            isRunning={runningAttempt?.sheetNumber === number && runningAttempt.variant === variant}
             isLocked={!isResourceAllowed(access, { kind: 'sheet', sheetNumber: number })}
           />
         ))}

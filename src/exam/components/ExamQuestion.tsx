@@ -5,6 +5,7 @@ import { QuestionPrompt } from '@/questions/components/QuestionPrompt';
 import { useServices } from '@/services/ServicesContext';
 import { AnswerOption } from '@/ui/AnswerOption';
 import { EmptyState } from '@/ui/EmptyState';
+import { ScrollableContent } from '@/ui/ScrollableContent';
 
 import type { AttemptItem } from '../attempt';
 import { selectExamAnswer } from '../hooks/useExamSession';
@@ -22,8 +23,8 @@ export function ExamQuestion({ item, caption }: { item: AttemptItem; caption: st
     );
   }
   return (
-    <>
-      <QuestionPrompt question={question} caption={caption} />
+    <ScrollableContent>
+      <QuestionPrompt question={question} caption={`${caption} · ${item.kind === 'basic' ? 'Basis' : 'Spezifisch'}`} />
       {item.answerOrder.map((answerIndex, displayIndex) => (
         <AnswerOption
           key={displayIndex}
@@ -33,6 +34,6 @@ export function ExamQuestion({ item, caption }: { item: AttemptItem; caption: st
           onPress={() => selectExamAnswer(answerIndex, services)}
         />
       ))}
-    </>
+    </ScrollableContent>
   );
 }

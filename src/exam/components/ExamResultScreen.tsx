@@ -39,7 +39,7 @@ function ExamResult({ attempt }: { attempt: FinishedAttempt }): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader dismiss="close" />}
+      header={<ScreenHeader dismiss="close" title={`Bogen ${attempt.sheetNumber}`} />}
       footer={
         hasMistakes ? (
           <Button label={`${missedQuestions.length} Fehler üben`} onPress={() => openPractice(missedQuestions)} />

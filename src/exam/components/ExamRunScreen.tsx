@@ -1,18 +1,19 @@
 import { Redirect } from 'expo-router';
-import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { Pager } from '@/ui/Pager';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import type { RunningAttempt } from '../attempt';
-import { getResultHref } from '../examLinks';
 import { showExamQuestion, useExamSession } from '../hooks/useExamSession';
 import { Countdown } from './Countdown';
 import { ExamQuestion } from './ExamQuestion';
+import { ExamResultScreen } from './ExamResultScreen';
 import { QuestionNavigator } from './QuestionNavigator';
 import { SubmitDialog } from './SubmitDialog';
 
@@ -21,11 +22,7 @@ const FOOTER_BUTTON = { color: 'primary', background: 'primaryContainer', size: 
 function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
   const { items, currentIndex, sheetNumber, startedAt, durationSec } = attempt;
   const [overlay, setOverlay] = useState<'navigator' | 'submit'>();
-  const scrollRef = useRef<ScrollView>(null);
-  const item = items[currentIndex];
   const isLastQuestion = currentIndex === items.length - 1;
-
-  useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [currentIndex]);
 
   function jumpToQuestion(itemIndex: number): void {
     setOverlay(undefined);
@@ -34,7 +31,7 @@ function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
 
   return (
     <Screen
-      scrollRef={scrollRef}
+      isScrollable={false}
       header={
         <ScreenHeader
           dismiss="close"
@@ -70,9 +67,15 @@ function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
         </Row>
       }
     >
-      <ExamQuestion
-        item={item}
-        caption={`Bogen ${sheetNumber} · Frage ${currentIndex + 1} von ${items.length} · ${item.kind === 'basic' ? 'Basis' : 'Spezifisch'}`}
+      <Pager
+        index={currentIndex}
+        pageCount={items.length}
+        renderPage={(itemIndex) => (
+          <ExamQuestion
+            item={items[itemIndex]}
+            caption={`Bogen ${sheetNumber} · Frage ${itemIndex + 1} von ${items.length}`}
+          />
+        )}
       />
       {overlay === 'navigator' && (
         <QuestionNavigator attempt={attempt} onSelect={jumpToQuestion} onClose={() => setOverlay(undefined)} />
@@ -82,11 +85,15 @@ function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
   );
 }
 
-/** Shows the running attempt, and is replaced by its result once it is submitted or expires. */
+/** Shows the running attempt, and its result once it is submitted or expires. */
 export function ExamRunScreen(): ReactNode {
   const { runningAttempt, unseenAttemptId } = useExamSession();
+  // Showing the result clears unseenAttemptId, so the screen keeps its own copy.
+  const [resultId, setResultId] = useState(unseenAttemptId);
+  if (unseenAttemptId !== null && unseenAttemptId !== resultId) setResultId(unseenAttemptId);
+
   if (runningAttempt) return <RunningExam attempt={runningAttempt} />;
-  return <Redirect href={unseenAttemptId === null ? '/exams' : getResultHref(unseenAttemptId)} />;
+  return resultId === null ? <Redirect href="/exams" /> : <ExamResultScreen attemptId={resultId} />;
 }
 
 const styles = StyleSheet.create({ next: { flex: 1 } });

@@ -31,7 +31,7 @@ export function QuestionNavigator({ attempt, onSelect, onClose }: QuestionNaviga
               >
                 <Text
                   variant="secondaryStrong"
-                  color={isAnswered ? 'onPrimary' : 'textSecondary'}
+                  color={isCurrent ? 'onPrimary' : isAnswered ? 'primary' : 'textSecondary'}
                   isTabular
                   maxFontSizeMultiplier={1.5}
                 >
@@ -57,6 +57,6 @@ const useStyles = defineStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  answeredCell: { backgroundColor: colors.primary, borderColor: colors.primary },
-  currentCell: { borderWidth: 3, borderColor: colors.text },
+  answeredCell: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
+  currentCell: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

@@ -33,7 +33,7 @@ function PartScore({ part, correctCount }: { part: ExamPart; correctCount: numbe
 }
 
 export function ResultSummary({ attempt }: { attempt: FinishedAttempt }): ReactNode {
-  const { passed, sheetNumber, status, startedAt, finishedAt, variant } = attempt;
+  const { passed, status, startedAt, finishedAt, variant } = attempt;
   const duration =
     status === 'expired'
       ? 'Zeit abgelaufen'
@@ -44,7 +44,7 @@ export function ResultSummary({ attempt }: { attempt: FinishedAttempt }): ReactN
         icon={passed ? 'checkmark-circle' : 'close-circle'}
         tone={passed ? 'correct' : 'incorrect'}
         title={formatOutcome(attempt)}
-        subtitle={`Bogen ${sheetNumber} · ${formatScore(attempt)} richtig · ${duration}`}
+        subtitle={`${formatScore(attempt)} richtig · ${duration}`}
       />
       {!passed && <Text isCentered>{describeFailure(attempt)}</Text>}
       <ListGroup>
@@ -54,7 +54,7 @@ export function ResultSummary({ attempt }: { attempt: FinishedAttempt }): ReactN
       </ListGroup>
       <Notice
         icon="map"
-        message="Das Ergebnis gilt für den Fragenteil. In der echten Prüfung löst du in derselben Zeit auch die Navigationsaufgabe."
+        message="Das Ergebnis gilt für den Fragenteil. In der Prüfung kommt die Navigationsaufgabe dazu."
         onPress={() => router.navigate('/chartwork')}
       />
     </>

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openPaywall } from '@/premium/openPaywall';
-import type { FinishedAttempt } from '@/progress/finishedAttempt';
+import { countAttemptQuestions, countCorrectAnswers, type FinishedAttempt } from '@/progress/finishedAttempt';
 import type { ExamVariant } from '@/progress/passRule';
 import { TouchableCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { type ColorRole, spacing } from '@/ui/tokens';
 
 import { formatOutcome, formatScore } from '../results';
 
@@ -18,14 +18,26 @@ type SheetTileProps = {
   variant: ExamVariant;
   bestAttempt: FinishedAttempt | undefined;
   isLocked: boolean;
+  isRunning: boolean;
 };
 
-export function SheetTile({ sheetNumber, variant, bestAttempt, isLocked }: SheetTileProps): ReactNode {
+function getStatus({ bestAttempt, isLocked, isRunning }: SheetTileProps): { text: string; color: ColorRole } {
+  if (isRunning) return { text: 'Läuft', color: 'primary' };
+  if (!bestAttempt) return isLocked ? { text: 'Premium', color: 'textSecondary' } : { text: 'Neu', color: 'primary' };
+  return {
+    text: `${countCorrectAnswers(bestAttempt)}/${countAttemptQuestions(bestAttempt)}`,
+    color: bestAttempt.passed ? 'correct' : 'incorrect',
+  };
+}
+
+export function SheetTile(props: SheetTileProps): ReactNode {
+  const { sheetNumber, variant, bestAttempt, isLocked, isRunning } = props;
+  const status = getStatus(props);
   const result = bestAttempt ? `${formatOutcome(bestAttempt)}, ${formatScore(bestAttempt)}` : 'noch nicht geschrieben';
   const resultColor = bestAttempt?.passed ? 'correct' : 'incorrect';
   return (
     <TouchableCard
-      label={`Bogen ${sheetNumber}, ${result}${isLocked ? ', mit Premium' : ''}`}
+      label={`Bogen ${sheetNumber}, ${isRunning ? 'läuft' : result}${isLocked ? ', mit Premium' : ''}`}
       onPress={() =>
         isLocked
           ? openPaywall('sheet')
@@ -34,18 +46,25 @@ export function SheetTile({ sheetNumber, variant, bestAttempt, isLocked }: Sheet
       style={styles.tile}
     >
       <Row style={styles.top}>
-        <Text variant="heading" isTabular maxFontSizeMultiplier={1.4} style={styles.number}>
+        <Text
+          variant="heading"
+          color={isLocked ? 'textSecondary' : 'text'}
+          isTabular
+          maxFontSizeMultiplier={1.4}
+          style={styles.number}
+        >
           {sheetNumber}
         </Text>
         {isLocked && <Icon name="lock-closed" size={16} color="textSecondary" />}
         {bestAttempt && <Icon name={bestAttempt.passed ? 'checkmark-circle' : 'close-circle'} color={resultColor} />}
       </Row>
       <Text
-        variant={bestAttempt ? 'secondaryStrong' : 'secondary'}
-        color={bestAttempt ? resultColor : 'textSecondary'}
-        maxFontSizeMultiplier={1.4}
+        variant={status.color === 'textSecondary' ? 'secondary' : 'secondaryStrong'}
+        color={status.color}
+        isTabular
+        maxFontSizeMultiplier={1.15}
       >
-        {bestAttempt ? formatScore(bestAttempt) : 'Neu'}
+        {status.text}
       </Text>
     </TouchableCard>
   );

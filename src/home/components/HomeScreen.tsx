@@ -1,12 +1,16 @@
+import { inRange } from 'es-toolkit/math/inRange';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ContentUpdateBanner } from '@/content/updates/components/ContentUpdateBanner';
 import { AttemptNotice } from '@/exam/components/AttemptNotice';
+import { usePreferences } from '@/preferences/hooks/usePreferences';
 import { PremiumBanner } from '@/premium/components/PremiumBanner';
+import { countDaysUntil } from '@/progress/dailyLog';
 import { ReadinessCard } from '@/readiness/components/ReadinessCard';
 import { StudyPlanCard } from '@/readiness/components/StudyPlanCard';
 import { useIsOnline } from '@/services/connectivity';
+import { useCurrentTime } from '@/services/currentTime';
 import { Deferred } from '@/ui/Deferred';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -19,6 +23,9 @@ import { radius, spacing } from '@/ui/tokens';
 
 import { DailyGoalHero } from './DailyGoalHero';
 import { HomeTiles } from './HomeTiles';
+
+/** From this many days before the exam, the study plan appears above the tiles. */
+const FINAL_DAY_COUNT = 14;
 
 function OfflineBadge(): ReactNode {
   const styles = useStyles();
@@ -34,6 +41,9 @@ function OfflineBadge(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
+  const { examDate } = usePreferences();
+  const now = useCurrentTime();
+  const isExamNear = examDate !== null && inRange(countDaysUntil(examDate, now), 0, FINAL_DAY_COUNT + 1);
   return (
     <Screen
       presentation="tab"
@@ -52,10 +62,11 @@ export function HomeScreen(): ReactNode {
       <AttemptNotice />
       <DailyGoalHero />
       <ContentUpdateBanner />
+      {isExamNear && <StudyPlanCard />}
       <HomeTiles />
       <Deferred>
         <ReadinessCard />
-        <StudyPlanCard />
+        {!isExamNear && <StudyPlanCard />}
         <PremiumBanner />
       </Deferred>
     </Screen>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContent } from '@/content/hooks/useContent';
@@ -17,6 +17,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import { IsInteractiveContext } from '@/ui/Touchable';
 import { TopicFilter } from '@/wiki/components/TopicFilter';
 
 import { useListRemoval } from '../hooks/useListRemoval';
@@ -40,6 +41,8 @@ export function ListsScreen({ initialKind }: { initialKind: ListKind }): ReactNo
   const [kind, setKind] = useState(initialKind);
   const [selectedTopicId, setSelectedTopicId] = useState<string>();
   const [isEditing, setIsEditing] = useState(false);
+  // Swipe handlers cost more than the rows, so the first frame shows static rows and a background render adds them.
+  const areRowsInteractive = useDeferredValue(true, false);
   const { removalMessage, removeQuestion, undoRemoval } = useListRemoval(kind);
 
   const { filterQuestions, hint, emptyState } = LIST_DEFINITIONS[kind];
@@ -92,23 +95,25 @@ export function ListsScreen({ initialKind }: { initialKind: ListKind }): ReactNo
           <EmptyState {...emptyState} />
         </ScrollView>
       ) : (
-        <GroupedList
-          key={`${kind}/${topicId}`}
-          sections={[{ key: kind, data: visibleQuestions }]}
-          renderRow={(question) => (
-            <RemovableRow
-              question={question}
-              level={getCard(cards, question.id).level}
-              isEditing={isEditing}
-              onRemove={() => removeQuestion(question)}
-            />
-          )}
-          footer={
-            <Text variant="secondary" color="textSecondary" isCentered>
-              {hint}
-            </Text>
-          }
-        />
+        <IsInteractiveContext value={areRowsInteractive}>
+          <GroupedList
+            key={`${kind}/${topicId}`}
+            sections={[{ key: kind, data: visibleQuestions }]}
+            renderRow={(question) => (
+              <RemovableRow
+                question={question}
+                level={getCard(cards, question.id).level}
+                isEditing={isEditing}
+                onRemove={() => removeQuestion(question)}
+              />
+            )}
+            footer={
+              <Text variant="secondary" color="textSecondary" isCentered>
+                {hint}
+              </Text>
+            }
+          />
+        </IsInteractiveContext>
       )}
     </Screen>
   );

@@ -1,52 +1,30 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { getQuestionNumber } from '@/content/content';
 import type { Question } from '@/content/schema';
 import { QuestionRow } from '@/questions/components/QuestionRow';
 import { Button } from '@/ui/Button';
 import { useIsNarrowLayout } from '@/ui/compactLayout';
-import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
 import { defineStyles } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
+import { IsInteractiveContext } from '@/ui/Touchable';
 
-const REMOVAL_SWIPE_DISTANCE = 96;
-/** Wider than any screen, so a swipe to the right remains the system's back gesture. */
-const RIGHT_SWIPE_ACTIVATION_DISTANCE = 10_000;
+import { SwipeToRemove } from './SwipeToRemove';
+
 const REMOVE_ACTION = { name: 'remove', label: 'Aus der Liste entfernen' };
 
 type RemovableRowProps = { question: Question; level: number; isEditing: boolean; onRemove: () => void };
 
-function SwipeBackground(): ReactNode {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.background}>
-      <Icon name="trash" color="incorrect" />
-      <Text variant="secondaryStrong" color="incorrect" maxFontSizeMultiplier={1.2}>
-        Entfernen
-      </Text>
-    </View>
-  );
-}
-
 /** A swipe to the left, the screen reader action and, while `isEditing`, a button call `onRemove`. */
 export function RemovableRow({ question, level, isEditing, onRemove }: RemovableRowProps): ReactNode {
   const styles = useStyles();
+  const isInteractive = use(IsInteractiveContext);
   const isStacked = useIsNarrowLayout();
   const removeLabel = `Frage ${getQuestionNumber(question)} entfernen`;
-  return (
-    <Swipeable
-      testID={`swipeable-${question.id}`}
-      rightThreshold={REMOVAL_SWIPE_DISTANCE}
-      dragOffsetFromLeftEdge={RIGHT_SWIPE_ACTIVATION_DISTANCE}
-      overshootRight={false}
-      renderRightActions={() => <SwipeBackground />}
-      onSwipeableOpen={onRemove}
-      childrenContainerStyle={styles.foreground}
-    >
+  const row = (
+    <View style={styles.foreground}>
       {isEditing && !isStacked && (
         <View style={styles.removeButton}>
           <IconButton
@@ -79,22 +57,19 @@ export function RemovableRow({ question, level, isEditing, onRemove }: Removable
           />
         )}
       </View>
-    </Swipeable>
+    </View>
+  );
+  if (!isInteractive) return row;
+  return (
+    <SwipeToRemove testID={`swipeable-${question.id}`} onRemove={onRemove}>
+      {row}
+    </SwipeToRemove>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
   foreground: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
   question: { flex: 1 },
-  removeButton: { paddingLeft: spacing.md },
+  removeButton: { paddingLeft: spacing.lg },
   stackedRemoveButton: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  background: {
-    flex: 1,
-    paddingHorizontal: spacing.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    backgroundColor: colors.incorrectContainer,
-  },
 }));

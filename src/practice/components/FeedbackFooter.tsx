@@ -1,11 +1,11 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Question } from '@/content/schema';
 import { formatLevel } from '@/progress/components/LevelDot';
 import { openArticle, openSimulator } from '@/questions/questionLinks';
 import { Button, type ButtonAction } from '@/ui/Button';
-import { useIsNarrowLayout } from '@/ui/compactLayout';
+import { useIsCompactLayout, useIsNarrowLayout } from '@/ui/compactLayout';
 import type { IconName } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
@@ -14,24 +14,26 @@ import { spacing } from '@/ui/tokens';
 
 import type { SessionAnswer } from '../session';
 
-/** With large text the explanation scrolls, so the answers stay visible. */
+/** A long explanation scrolls, so the answers stay visible. */
 const MAX_EXPLANATION_HEIGHT_FRACTION = 0.24;
 
-type FeedbackFooterProps = { question: Question; answer: SessionAnswer | undefined; onNext: () => void };
+type FeedbackFooterProps = { question: Question; answer: SessionAnswer; onNext: () => void };
 
-function formatLevelChange({ levelBefore, levelAfter }: SessionAnswer): string {
+function formatLevelChange({ levelBefore, levelAfter }: SessionAnswer, isCorrect: boolean): string {
   if (levelBefore === levelAfter) return `Bleibt auf ${formatLevel(levelAfter)}`;
-  return `${formatLevel(levelBefore)} → ${levelBefore === 0 ? formatLevel(levelAfter) : levelAfter}`;
+  if (levelBefore > 0) return `${formatLevel(levelBefore)} → ${levelAfter}`;
+  // An arrow beside a wrong answer would read as a promotion.
+  return isCorrect ? `${formatLevel(levelBefore)} → ${formatLevel(levelAfter)}` : formatLevel(levelAfter);
 }
 
-function Verdict({ answer, isCorrect }: { answer: SessionAnswer; isCorrect: boolean }): ReactNode {
+function AnswerResult({ answer, isCorrect }: { answer: SessionAnswer; isCorrect: boolean }): ReactNode {
   return (
     <Row isSpread>
       <Text maxFontSizeMultiplier={1.3} variant="bodyStrong" color={isCorrect ? 'correct' : 'incorrect'}>
         {isCorrect ? 'Richtig' : 'Leider falsch'}
       </Text>
       <Text variant="secondary" color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
-        {formatLevelChange(answer)}
+        {formatLevelChange(answer, isCorrect)}
       </Text>
     </Row>
   );
@@ -46,21 +48,16 @@ function LinkButton({ shortLabel, ...props }: ButtonAction & { icon: IconName; s
   );
 }
 
+/** In the compact layout the explanation follows the answers instead. */
 export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps): ReactNode {
   const { scenarioId } = question;
-  const scrollRef = useRef<ScrollView>(null);
+  const isCompact = useIsCompactLayout();
   const maxHeight = useWindowDimensions().height * MAX_EXPLANATION_HEIGHT_FRACTION;
-
-  function showNextQuestion(): void {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    onNext();
-  }
-
   return (
     <>
-      <ScrollView ref={scrollRef} style={{ maxHeight }} contentContainerStyle={styles.explanation}>
-        {answer && <Verdict answer={answer} isCorrect={answer.selectedIndex === question.correctIndex} />}
-        <Text variant="secondary">{question.explanation}</Text>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.explanation}>
+        <AnswerResult answer={answer} isCorrect={answer.selectedIndex === question.correctIndex} />
+        {!isCompact && <Text variant="secondary">{question.explanation}</Text>}
       </ScrollView>
       <Row style={styles.actions}>
         <LinkButton label="Wiki" icon="book-outline" onPress={() => openArticle(question.wikiId)} />
@@ -72,7 +69,7 @@ export function FeedbackFooter({ question, answer, onNext }: FeedbackFooterProps
             onPress={() => openSimulator(scenarioId, question.lightConfigId)}
           />
         )}
-        <Button label="Weiter" style={styles.next} onPress={showNextQuestion} />
+        <Button label="Weiter" style={styles.next} onPress={onNext} />
       </Row>
     </>
   );

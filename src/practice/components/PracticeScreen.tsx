@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { type PracticeOptions, usePracticeSession } from '../hooks/usePracticeSession';
 import { getCurrentStep, summarizeSession } from '../session';
-import { QuestionScreen } from './QuestionScreen';
+import { SessionPager } from './SessionPager';
 import { SummaryScreen } from './SummaryScreen';
 
 export function PracticeScreen(options: PracticeOptions): ReactNode {
@@ -34,10 +34,8 @@ export function PracticeScreen(options: PracticeOptions): ReactNode {
   const answeredCount = session.stepIndex + (step.answer ? 1 : 0);
   const allowedCount = access.isPremium ? Infinity : answeredCount + access.remainingFreeQuestions;
   return (
-    <QuestionScreen
-      step={step}
-      nextStep={session.steps[session.stepIndex + 1]}
-      stepIndex={session.stepIndex}
+    <SessionPager
+      session={session}
       stepCount={Math.min(session.steps.length, allowedCount)}
       onSelect={selectAnswer}
       onNext={showNextStep}

@@ -1,8 +1,10 @@
-import { type ReactNode, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { BookmarkButton } from '@/questions/components/BookmarkButton';
 import { ReportErrorButton } from '@/questions/components/ReportErrorButton';
+import { Card } from '@/ui/Card';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -16,7 +18,8 @@ import { StepContent } from './StepContent';
 
 type QuestionScreenProps = {
   step: SessionStep;
-  nextStep: SessionStep | undefined;
+  /** The chosen answer. It arrives one render before `step.answer`. */
+  selectedIndex: number | undefined;
   stepIndex: number;
   stepCount: number;
   onSelect: (answerIndex: number) => void;
@@ -25,21 +28,17 @@ type QuestionScreenProps = {
 
 export function QuestionScreen({
   step,
-  nextStep,
+  selectedIndex,
   stepIndex,
   stepCount,
   onSelect,
   onNext,
 }: QuestionScreenProps): ReactNode {
   const { question, answer } = step;
+  const isCompact = useIsCompactLayout();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const correctOptionRef = useRef<View>(null);
-  // The next step mounts hidden in a background render, so "Weiter" only reveals it.
-  const isNextStepMounted = useDeferredValue(stepIndex, -1) === stepIndex;
-  const mountedSteps = nextStep && isNextStepMounted ? [step, nextStep] : [step];
-
-  useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
 
   /** Runs when the footer appears and shrinks the viewport. */
   function revealCorrectOption({ nativeEvent }: LayoutChangeEvent): void {
@@ -67,20 +66,20 @@ export function QuestionScreen({
           </Row>
         </ScreenHeader>
       }
-      // The footer stays mounted, so a tap only reveals it.
-      footer={<FeedbackFooter question={question} answer={answer} onNext={onNext} />}
-      isFooterHidden={!answer}
+      footer={answer && <FeedbackFooter question={question} answer={answer} onNext={onNext} />}
     >
       <View ref={contentRef} style={styles.content}>
-        {mountedSteps.map((mountedStep, offset) => (
-          <View key={stepIndex + offset} style={offset === 0 ? styles.content : styles.hidden}>
-            <StepContent
-              step={mountedStep}
-              correctOptionRef={offset === 0 ? correctOptionRef : null}
-              onSelect={onSelect}
-            />
-          </View>
-        ))}
+        <StepContent
+          step={step}
+          selectedIndex={selectedIndex}
+          correctOptionRef={correctOptionRef}
+          onSelect={onSelect}
+        />
+        {answer && isCompact && (
+          <Card>
+            <Text variant="secondary">{question.explanation}</Text>
+          </Card>
+        )}
         <ReportErrorButton questionId={question.id} />
       </View>
     </Screen>
@@ -90,5 +89,4 @@ export function QuestionScreen({
 const styles = StyleSheet.create({
   progressBar: { flex: 1 },
   content: { gap: spacing.md },
-  hidden: { display: 'none' },
 });

@@ -8,9 +8,14 @@ import { AnswerOption, getGradedState } from '@/ui/AnswerOption';
 
 import type { SessionStep } from '../session';
 
-type StepContentProps = { step: SessionStep; correctOptionRef: Ref<View>; onSelect: (answerIndex: number) => void };
+type StepContentProps = {
+  step: SessionStep;
+  selectedIndex: number | undefined;
+  correctOptionRef: Ref<View>;
+  onSelect: (answerIndex: number) => void;
+};
 
-export function StepContent({ step, correctOptionRef, onSelect }: StepContentProps): ReactNode {
+export function StepContent({ step, selectedIndex, correctOptionRef, onSelect }: StepContentProps): ReactNode {
   const { question, answerOrder, answer } = step;
   const topicTitle = useContent().topicsById.get(question.topicId)?.title;
   return (
@@ -22,7 +27,7 @@ export function StepContent({ step, correctOptionRef, onSelect }: StepContentPro
           ref={answerIndex === question.correctIndex ? correctOptionRef : undefined}
           displayIndex={displayIndex}
           text={question.answers[answerIndex]}
-          state={getGradedState(answerIndex, question.correctIndex, answer?.selectedIndex)}
+          state={getGradedState(answerIndex, question.correctIndex, selectedIndex)}
           isDisabled={answer !== undefined}
           onPress={() => onSelect(answerIndex)}
         />

@@ -6,6 +6,7 @@ import type { Topic } from '@/content/schema';
 import { getTopicIcon } from '@/content/topicIcons';
 import { LevelBar } from '@/progress/components/LevelBar';
 import type { LevelSummary } from '@/progress/levelSummary';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { formatCount, formatPercent } from '@/ui/format';
 import { IconBadge } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -14,6 +15,7 @@ import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 export function TopicRow({ topic, summary }: { topic: Topic; summary: LevelSummary }): ReactNode {
+  const isCompact = useIsCompactLayout();
   const percent = formatPercent(summary.percent);
   const counts = `${formatCount(summary.questionCount, 'Frage', 'Fragen')} · ${summary.secureCount} sicher`;
   const [newCount, level1Count, level2Count] = summary.countByLevel;
@@ -23,7 +25,7 @@ export function TopicRow({ topic, summary }: { topic: Topic; summary: LevelSumma
       onPress={() => router.navigate({ pathname: '/practice', params: { topicId: topic.id } })}
       style={styles.row}
     >
-      <IconBadge name={getTopicIcon(topic.id)} />
+      {!isCompact && <IconBadge name={getTopicIcon(topic.id)} />}
       <View style={styles.details}>
         <Text variant="bodyStrong">{topic.title}</Text>
         <Row isSpread style={styles.counts}>

@@ -6,6 +6,7 @@ import { getQuestionNumber } from '@/content/content';
 import { useContent } from '@/content/hooks/useContent';
 import type { Question } from '@/content/schema';
 import { formatLevel, LevelDot } from '@/progress/components/LevelDot';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { ThumbnailRow } from '@/ui/ThumbnailRow';
@@ -26,6 +27,7 @@ export function getQuestionHref(questionId: string, level: number): Href {
 /** A question in a list, with its level and the thumbnail of its figure. */
 export function QuestionRow({ question, level, children, ...accessibilityProps }: QuestionRowProps): ReactNode {
   const { images } = useContent();
+  const isCompact = useIsCompactLayout();
   const { id, text, imageRef, imageDescription = '' } = question;
   const title = `Frage ${getQuestionNumber(question)}`;
   return (
@@ -42,7 +44,7 @@ export function QuestionRow({ question, level, children, ...accessibilityProps }
         </Text>
       </Row>
       {children ?? (
-        <Text variant="answer" numberOfLines={3}>
+        <Text variant="answer" numberOfLines={isCompact ? 5 : 3}>
           {text}
         </Text>
       )}

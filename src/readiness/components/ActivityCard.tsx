@@ -33,7 +33,6 @@ function ActivityBars({ answerCounts, dailyGoal, width }: ActivityBarsProps): Re
 
   return (
     <>
-      <Line x1={0} x2={width} y1={goalY} y2={goalY} stroke={colors.textSecondary} strokeDasharray={[3, 4]} />
       {answerCounts.map((answerCount, dayIndex) => {
         const height = Math.max(answerCount * pointsPerAnswer, MIN_BAR_HEIGHT);
         return (
@@ -48,6 +47,7 @@ function ActivityBars({ answerCounts, dailyGoal, width }: ActivityBarsProps): Re
           />
         );
       })}
+      <Line x1={0} x2={width} y1={goalY} y2={goalY} stroke={colors.textSecondary} strokeDasharray={[3, 4]} />
     </>
   );
 }
@@ -65,7 +65,7 @@ export function ActivityCard(): ReactNode {
           ? 'Mach heute zum Lerntag'
           : `${formatCount(sum(answerCounts), 'Antwort', 'Antworten')} an ${formatCount(activeDayCount, 'Tag', 'Tagen')}`}
       </Text>
-      <Text variant="secondary" color="textSecondary">{`Die Linie zeigt dein Tagesziel von ${dailyGoal} Fragen.`}</Text>
+      <Text variant="secondary" color="textSecondary">{`Grün heißt: Tagesziel von ${dailyGoal} Fragen erreicht.`}</Text>
       <ChartFrame
         label={`Antworten pro Tag: Tagesziel an ${goalDayCount} von ${ACTIVITY_DAY_COUNT} Tagen erreicht`}
         axisLabels={[formatGermanDate(subDays(now, ACTIVITY_DAY_COUNT - 1), 'd. MMM'), 'Heute']}

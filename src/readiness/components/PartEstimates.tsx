@@ -8,7 +8,7 @@ import { ThresholdBar } from '@/ui/ThresholdBar';
 import { spacing } from '@/ui/tokens';
 
 import { type PartEstimate, TARGET_READINESS } from '../readiness';
-import { formatReadiness } from '../wording';
+import { formatExpectedScore, formatReadiness } from '../wording';
 
 const PART_TITLES: Record<PartEstimate['kind'], string> = { basic: 'Basisfragen', specific: 'Spezifische Fragen' };
 
@@ -19,7 +19,7 @@ export function PartEstimates({ parts }: { parts: PartEstimate[] }): ReactNode {
         <View key={kind} accessible style={styles.part}>
           <Row isSpread>
             <Text variant="bodyStrong">{PART_TITLES[kind]}</Text>
-            <Text variant="bodyStrong" isTabular>{`etwa ${Math.floor(expectedCorrect)} von ${questionCount}`}</Text>
+            <Text variant="bodyStrong" isTabular>{`${formatExpectedScore(expectedCorrect)} von ${questionCount}`}</Text>
           </Row>
           <ThresholdBar
             fraction={expectedCorrect / questionCount}

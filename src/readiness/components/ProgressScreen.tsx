@@ -10,20 +10,19 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
 
 import { useReadinessInput } from '../hooks/useReadiness';
-import { estimateParts, estimateReadiness, findMostValuableTopic } from '../readiness';
+import { estimateParts, estimateReadiness } from '../readiness';
 import { ActivityCard } from './ActivityCard';
 import { ExamDateRow } from './ExamDateRow';
 import { ExamTrendCard } from './ExamTrendCard';
 import { PartEstimates } from './PartEstimates';
 import { ReadinessHero } from './ReadinessHero';
 import { StudyPlanCard } from './StudyPlanCard';
-import { TopicPotentialCard } from './TopicPotentialCard';
+import { TopicPotentialSection } from './TopicPotentialSection';
 
 export function ProgressScreen(): ReactNode {
   const input = useReadinessInput();
   const { examDate } = usePreferences();
   const readiness = estimateReadiness(input);
-  const topicPotential = findMostValuableTopic(input);
   const hasStarted = hasAnsweredAny(useContent().questions, input.cards);
 
   return (
@@ -43,12 +42,7 @@ export function ProgressScreen(): ReactNode {
         </>
       )}
       <Deferred>
-        {topicPotential && (
-          <>
-            <SectionTitle>Hier holst du am meisten heraus</SectionTitle>
-            <TopicPotentialCard {...topicPotential} readiness={readiness} />
-          </>
-        )}
+        <TopicPotentialSection input={input} readiness={readiness} />
         <SectionTitle>Die letzten 30 Tage</SectionTitle>
         <ActivityCard />
         <SectionTitle>Deine Bögen</SectionTitle>

@@ -21,21 +21,23 @@ export function ReadinessCard(): ReactNode {
       onPress={() => router.navigate('/progress')}
       style={styles.card}
     >
-      <Row isSpread>
-        <Text variant="bodyStrong">Prüfungsreife</Text>
-        <Row style={styles.value}>
-          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
-            geschätzt
-          </Text>
-          <Text variant="heading" isTabular>
-            {formatReadiness(readiness)}
-          </Text>
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <Row>
+        <Row isSpread style={styles.texts}>
+          <Text variant="bodyStrong">Prüfungsreife</Text>
+          <Row style={styles.value}>
+            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              geschätzt
+            </Text>
+            <Text variant="heading" isTabular>
+              {formatReadiness(readiness)}
+            </Text>
+          </Row>
         </Row>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>
       <ProgressBar fraction={readiness} color={readiness >= TARGET_READINESS ? 'level3' : 'primary'} />
     </TouchableCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: spacing.md }, value: { columnGap: 6 } });
+const styles = StyleSheet.create({ card: { paddingTop: spacing.md }, texts: { flex: 1 }, value: { columnGap: 6 } });

@@ -35,7 +35,7 @@ export function ReadinessHero({ readiness, hasStarted }: { readiness: number; ha
       <Text variant="secondary" color="onBrandSecondary" isCentered>
         {hasStarted
           ? 'So wahrscheinlich bestehst du heute den Fragenteil, geschätzt aus deinen Antworten und der Zeit, die seitdem vergangen ist.'
-          : 'Hier siehst du, wie wahrscheinlich du den Fragenteil bestehst. Alle fangen bei null an, und jede Antwort bringt dich voran.'}
+          : 'Hier siehst du, wie wahrscheinlich du den Fragenteil bestehst. Jede Antwort bringt dich voran.'}
       </Text>
       {!hasStarted && (
         <Button

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useContent } from '@/content/hooks/useContent';
@@ -11,6 +11,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { spacing } from '@/ui/tokens';
+import { useIdleCallback } from '@/ui/useIdleCallback';
 
 import { prepareSearchIndex } from '../searchContent';
 import { SearchField } from './SearchField';
@@ -25,11 +26,9 @@ export function SearchScreen(): ReactNode {
 
   const content = useContent();
   // Builds the index after the first frame, so that it delays neither the screen nor the first keystroke.
-  useEffect(() => {
-    if (!isAllowed) return;
-    const callbackId = requestIdleCallback(() => prepareSearchIndex(content));
-    return () => cancelIdleCallback(callbackId);
-  }, [content, isAllowed]);
+  useIdleCallback(() => {
+    if (isAllowed) prepareSearchIndex(content);
+  });
 
   if (!isAllowed) {
     return (

@@ -30,8 +30,8 @@ export function ResetSection(): ReactNode {
       {status === 'confirming' && (
         <ConfirmDialog
           title="Von vorn anfangen?"
-          message="Stufen, Fehler, Merkliste, Prüfungsergebnisse und Serie werden endgültig gelöscht. Dein Abo und deine Einstellungen bleiben erhalten."
-          confirmLabel="Alles löschen"
+          message="Stufen, Fehler, Merkliste, Prüfungen, Navigationsaufgaben und Serie werden endgültig gelöscht. Dein Abo und deine Einstellungen bleiben erhalten."
+          confirmLabel="Lernstand löschen"
           isDestructive
           onConfirm={confirmReset}
           onCancel={() => setStatus('idle')}

@@ -1,23 +1,27 @@
-import { once } from 'es-toolkit/function/once';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Markdown, { type ASTNode, hasParents, MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import Markdown, { type ASTNode, hasParents, type RenderRules } from 'react-native-markdown-display';
 
 import { useContent } from '@/content/hooks/useContent';
+import { Deferred } from '@/ui/Deferred';
 import { Figure } from '@/ui/Figure';
 import { SectionTitle } from '@/ui/ListGroup';
+import { insertNoBreakSpaces } from '@/ui/noBreakSpaces';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { insertNoBreakSpaces } from '../typography';
+import { getMarkdownParser } from '../markdownParser';
 
-// The typographer would turn the "(c)" of a rule reference into a copyright sign.
-const getMarkdownParser = once(() => MarkdownIt({ typographer: false }));
+/** Enough paragraphs, headings and diagrams to fill the screen. */
+const FIRST_FRAME_BLOCK_COUNT = 5;
 
 function Diagram({ imageRef, description }: { imageRef: string; description: string }): ReactNode {
+  // The content schema checks an article's imageRefs, but not the references inside its Markdown.
+  const svg: string | undefined = useContent().images[imageRef];
+  if (svg === undefined) return null;
   return (
     <View style={styles.diagram}>
-      <Figure svg={useContent().images[imageRef]} description={description} isDeferred />
+      <Figure svg={svg} description={description} isDeferred />
     </View>
   );
 }
@@ -29,7 +33,8 @@ function getPlainText(node: ASTNode): string {
 const RENDER_RULES: RenderRules = {
   body: (node, children) => (
     <View key={node.key} style={styles.body}>
-      {children}
+      {children.slice(0, FIRST_FRAME_BLOCK_COUNT)}
+      <Deferred>{children.slice(FIRST_FRAME_BLOCK_COUNT)}</Deferred>
     </View>
   ),
   heading2: (node) => <SectionTitle key={node.key}>{getPlainText(node)}</SectionTitle>,

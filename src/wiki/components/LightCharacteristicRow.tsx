@@ -101,7 +101,7 @@ export function LightCharacteristicRow({ characteristic }: { characteristic: Lig
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.md, gap: spacing.sm },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
   header: { columnGap: spacing.md },
   label: { flex: 1 },
   panel: {

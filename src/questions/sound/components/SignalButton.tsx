@@ -57,6 +57,12 @@ const useStyles = defineStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  row: { padding: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flexShrink: 1 },
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  details: { flexShrink: 1, gap: spacing.xs },
 }));
