@@ -11,12 +11,14 @@ import { Touchable } from './Touchable';
 export type AnswerState = 'idle' | 'selected' | 'correct' | 'incorrect';
 
 type AnswerOptionProps = {
+  /** Passed to `onSelect`, so all options share one callback and an unchanged option skips its render. */
+  answerIndex: number;
   /** Position on screen. It determines the letter. */
   displayIndex: number;
   text: string;
   state: AnswerState;
   isDisabled?: boolean;
-  onPress: () => void;
+  onSelect: (answerIndex: number) => void;
   ref?: Ref<View>;
 };
 
@@ -38,14 +40,22 @@ export function getGradedState(
   return optionIndex === selectedIndex ? 'incorrect' : 'idle';
 }
 
-export function AnswerOption({ displayIndex, text, state, isDisabled, onPress, ref }: AnswerOptionProps): ReactNode {
+export function AnswerOption({
+  answerIndex,
+  displayIndex,
+  text,
+  state,
+  isDisabled,
+  onSelect,
+  ref,
+}: AnswerOptionProps): ReactNode {
   const styles = useStyles();
   const letter = 'ABCD'[displayIndex];
   return (
     <Touchable
       label={`${letter}: ${text}${STATE_SUFFIXES[state]}`}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onSelect(answerIndex)}
       ref={ref}
       style={[styles.option, styles[state]]}
     >

@@ -18,10 +18,11 @@ export function OptionsPanel({ task, bottomPadding, onSelect }: OptionsPanelProp
       {task.optionOrder.map((optionIndex, displayIndex) => (
         <AnswerOption
           key={optionIndex}
+          answerIndex={optionIndex}
           displayIndex={displayIndex}
           text={task.config.options[optionIndex]}
           state="idle"
-          onPress={() => onSelect(optionIndex)}
+          onSelect={onSelect}
         />
       ))}
     </ScrollView>

@@ -1,7 +1,10 @@
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
+import { getQuestionNumber } from '@/content/content';
+import { useContent } from '@/content/hooks/useContent';
 import { BookmarkButton } from '@/questions/components/BookmarkButton';
+import { QuestionPrompt } from '@/questions/components/QuestionPrompt';
 import { ReportErrorButton } from '@/questions/components/ReportErrorButton';
 import { Card } from '@/ui/Card';
 import { useIsCompactLayout } from '@/ui/compactLayout';
@@ -14,27 +17,19 @@ import { spacing } from '@/ui/tokens';
 
 import type { SessionStep } from '../session';
 import { FeedbackFooter } from './FeedbackFooter';
-import { StepContent } from './StepContent';
+import { GradedOptions } from './GradedOptions';
 
 type QuestionScreenProps = {
   step: SessionStep;
-  /** The chosen answer. It arrives one render before `step.answer`. */
-  selectedIndex: number | undefined;
   stepIndex: number;
   stepCount: number;
   onSelect: (answerIndex: number) => void;
   onNext: () => void;
 };
 
-export function QuestionScreen({
-  step,
-  selectedIndex,
-  stepIndex,
-  stepCount,
-  onSelect,
-  onNext,
-}: QuestionScreenProps): ReactNode {
+export function QuestionScreen({ step, stepIndex, stepCount, onSelect, onNext }: QuestionScreenProps): ReactNode {
   const { question, answer } = step;
+  const topicTitle = useContent().topicsById.get(question.topicId)?.title;
   const isCompact = useIsCompactLayout();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -69,12 +64,8 @@ export function QuestionScreen({
       footer={answer && <FeedbackFooter question={question} answer={answer} onNext={onNext} />}
     >
       <View ref={contentRef} style={styles.content}>
-        <StepContent
-          step={step}
-          selectedIndex={selectedIndex}
-          correctOptionRef={correctOptionRef}
-          onSelect={onSelect}
-        />
+        <QuestionPrompt question={question} caption={`Frage ${getQuestionNumber(question)} · ${topicTitle}`} />
+        <GradedOptions step={step} correctOptionRef={correctOptionRef} onSelect={onSelect} />
         {answer && isCompact && (
           <Card>
             <Text variant="secondary">{question.explanation}</Text>

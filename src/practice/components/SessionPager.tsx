@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { Pager } from '@/ui/Pager';
 
 import type { Session } from '../session';
+import { SelectedIndexContext } from './GradedOptions';
 import { QuestionScreen } from './QuestionScreen';
 
 type SessionPagerProps = {
@@ -22,14 +23,15 @@ export function SessionPager({ session, stepCount, onSelect, onNext }: SessionPa
       index={session.stepIndex}
       pageCount={deferredStepCount}
       renderPage={(stepIndex) => (
-        <QuestionScreen
-          step={deferredSteps[stepIndex]}
-          selectedIndex={session.steps[stepIndex].answer?.selectedIndex}
-          stepIndex={stepIndex}
-          stepCount={deferredStepCount}
-          onSelect={onSelect}
-          onNext={onNext}
-        />
+        <SelectedIndexContext value={session.steps[stepIndex].answer?.selectedIndex}>
+          <QuestionScreen
+            step={deferredSteps[stepIndex]}
+            stepIndex={stepIndex}
+            stepCount={deferredStepCount}
+            onSelect={onSelect}
+            onNext={onNext}
+          />
+        </SelectedIndexContext>
       )}
     />
   );

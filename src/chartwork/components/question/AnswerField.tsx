@@ -71,10 +71,11 @@ export function AnswerField({
       {field.options.map((option, index) => (
         <AnswerOption
           key={option}
+          answerIndex={index}
           displayIndex={index}
           text={option}
           state={option === input ? 'selected' : 'idle'}
-          onPress={() => onChange(option)}
+          onSelect={() => onChange(option)}
         />
       ))}
     </View>
