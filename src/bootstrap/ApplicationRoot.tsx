@@ -18,8 +18,9 @@ import { useStartup } from './useStartup';
 
 /** Starts the application and renders `children` with services and theme once state and fonts are loaded. */
 export function ApplicationRoot({ services, children }: { services: Services; children: ReactNode }): ReactNode {
-  const { status, retryStartup } = useStartup(services);
+  // The fonts are requested first, so they load while the stores and the content are read.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { status, retryStartup } = useStartup(services);
   const { theme } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReminderTaps } from '@/reminders/hooks/useReminderTaps';
+import { PreloadedTab } from '@/ui/PreloadedTab';
 import { useColors } from '@/ui/theme';
 import { fontFamily } from '@/ui/tokens';
 import { useIdleCallback } from '@/ui/useIdleCallback';
@@ -25,7 +26,9 @@ export default function TabsLayout(): ReactNode {
   useIdleCallback(prepareMarkdownParser);
   return (
     <Tabs
+      screenLayout={({ children }) => <PreloadedTab>{children}</PreloadedTab>}
       screenOptions={{
+        lazy: false,
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,

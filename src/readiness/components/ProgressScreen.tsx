@@ -9,8 +9,8 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
 
-import { useReadinessInput } from '../hooks/useReadiness';
-import { estimateParts, estimateReadiness } from '../readiness';
+import { useReadiness, useReadinessInput } from '../hooks/useReadiness';
+import { estimateParts } from '../readiness';
 import { ActivityCard } from './ActivityCard';
 import { ExamDateRow } from './ExamDateRow';
 import { ExamTrendCard } from './ExamTrendCard';
@@ -22,7 +22,7 @@ import { TopicPotentialSection } from './TopicPotentialSection';
 export function ProgressScreen(): ReactNode {
   const input = useReadinessInput();
   const { examDate } = usePreferences();
-  const readiness = estimateReadiness(input);
+  const readiness = useReadiness();
   const hasStarted = hasAnsweredAny(useContent().questions, input.cards);
 
   return (

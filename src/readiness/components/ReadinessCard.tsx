@@ -9,12 +9,12 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { useReadinessInput } from '../hooks/useReadiness';
-import { estimateReadiness, TARGET_READINESS } from '../readiness';
+import { useReadiness } from '../hooks/useReadiness';
+import { TARGET_READINESS } from '../readiness';
 import { formatReadiness } from '../wording';
 
 export function ReadinessCard(): ReactNode {
-  const readiness = estimateReadiness(useReadinessInput());
+  const readiness = useReadiness();
   return (
     <TouchableCard
       label={`Prüfungsreife, geschätzt ${formatReadiness(readiness)}`}
