@@ -8,7 +8,7 @@ type PagerProps = { index: number; pageCount: number; renderPage: (pageIndex: nu
 
 /**
  * Shows the page at `index`. The following page is mounted and laid out invisibly in a background render,
- * so advancing only changes two opacities. A page loses its state when the learner leaves it.
+ * so advancing only changes two opacities. Its controls are disabled until it is shown.
  */
 export function Pager({ index, pageCount, renderPage }: PagerProps): ReactNode {
   const deferredIndex = useDeferredValue<number | null>(index, null);

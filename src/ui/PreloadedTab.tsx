@@ -1,13 +1,18 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, startTransition, useState } from 'react';
+import { type ReactNode, startTransition, useDeferredValue, useState } from 'react';
 
+import { IsInteractiveContext } from './Touchable';
 import { useIdleCallback } from './useIdleCallback';
 
-/** Mounts a tab's screen when it gets the focus, or earlier in an interruptible render while the app is idle. */
+/** Mounts a tab's screen in an interruptible render while the app is idle, unless the learner opens it first. */
 export function PreloadedTab({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(isFocused);
-  if (isFocused && !isMounted) setIsMounted(true);
-  useIdleCallback(() => startTransition(() => setIsMounted(true)));
-  return isMounted ? children : null;
+  const [isPreloaded, setIsPreloaded] = useState(false);
+  const [wasOpened, setWasOpened] = useState(isFocused);
+  if (isFocused && !wasOpened) setWasOpened(true);
+  const isInteractive = useDeferredValue(wasOpened);
+  useIdleCallback(() => startTransition(() => setIsPreloaded(true)));
+
+  if (!wasOpened && !isPreloaded) return null;
+  return <IsInteractiveContext value={isInteractive}>{children}</IsInteractiveContext>;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from './Text';
@@ -7,9 +7,10 @@ import { radius, spacing, typography } from './tokens';
 
 type TextFieldProps = TextInputProps & { label: string; errorMessage?: string };
 
-export function TextField({ label, errorMessage, style, ...props }: TextFieldProps): ReactNode {
+export function TextField({ label, errorMessage, style, onFocus, onBlur, ...props }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <Text variant="secondaryStrong">{label}</Text>
@@ -17,7 +18,20 @@ export function TextField({ label, errorMessage, style, ...props }: TextFieldPro
         aria-label={label}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
-        style={[styles.input, errorMessage !== undefined && styles.invalidInput, style]}
+        style={[
+          styles.input,
+          isFocused && styles.focusedInput,
+          errorMessage !== undefined && styles.invalidInput,
+          style,
+        ]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
         {...props}
       />
       {errorMessage !== undefined && (
@@ -41,6 +55,9 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.level0,
     backgroundColor: colors.surface,
     color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
+  focusedInput: { borderColor: colors.primary },
   invalidInput: { borderColor: colors.incorrect },
 }));

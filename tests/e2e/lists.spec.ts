@@ -38,6 +38,7 @@ test.describe('swiping a row', () => {
   test.beforeEach(async ({ page }) => {
     await seedCards(page, { 'B-8': { ...NEW_CARD, level: 2, inWrongList: true } });
     await openApp(page, '/lists?list=wrong');
+    await expect(getRow(page)).toBeEnabled();
   });
 
   test('removes it until the removal is undone', async ({ page }) => {

@@ -68,6 +68,20 @@ for (const questionId of ['S-78', 'S-118', 'S-171']) {
   });
 }
 
+test('a correct last answer stays clear of the feedback', async ({ page }) => {
+  // A random number near 0 shuffles the correct answer into the last position.
+  await page.addInitScript(() => {
+    const getRandomNumber = Math.random;
+    Math.random = () => getRandomNumber() / 1000;
+  });
+  await openApp(page, '/practice?ids=S-103');
+
+  await tapControl(page, /^D: /);
+
+  await expect(page.getByText('Richtig', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^D: .*Richtige Antwort\.$/ })).toBeInViewport({ ratio: 0.95 });
+});
+
 test('the correct answer scrolls into view after a mistake', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, '/practice?ids=S-201');

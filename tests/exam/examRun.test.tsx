@@ -22,6 +22,14 @@ function getOptionLabels() {
 }
 
 describe('exam picker', () => {
+  it('marks the sheet of the running attempt', async () => {
+    await startSheet();
+
+    await pressButton('Schließen');
+
+    expect(screen.getByRole('button', { name: 'Bogen 1, läuft' })).toBeOnTheScreen();
+  });
+
   it('shows the best result of a sheet', async () => {
     const services = createLearnerServices();
     const laterAttempt = createFinishedAttempt({ id: 'attempt-2', specificCorrect: 10, passed: false });
@@ -182,5 +190,36 @@ describe('exam run', () => {
     await answerCurrentQuestion(basicIds[0]);
 
     expect(services.storage.readStore(examHistoryStore).attempts[0].basicCorrect).toBe(0);
+  });
+});
+
+describe('moving between questions', () => {
+  it('offers only the four answers of the current question', async () => {
+    await startSheet();
+
+    await pressButton('Weiter');
+
+    expect(screen.getByText(/Frage 2 von 30/)).toBeOnTheScreen();
+    expect(getOptionLabels()).toHaveLength(4);
+  });
+
+  it('ignores a press on an answer of the prepared next question', async () => {
+    await startSheet();
+    const [, nextOption] = screen.getAllByLabelText(/^A: /, { includeHiddenElements: true });
+
+    await pressElement(nextOption);
+
+    expect(screen.queryByLabelText(/Ausgewählt\.$/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('stops a sound signal on the way to the previous question', async () => {
+    await startSheet();
+    await pressButton('Weiter');
+    await pressButton(/^Signal anhören/);
+
+    await pressButton('Vorige Frage');
+    await pressButton('Weiter');
+
+    expect(screen.getByRole('button', { name: /^Signal anhören/ })).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createLearnerServices, launchApp, pressButton, restartApp } from '../support/app';
 import { FEEDBACK_TEXT, sendFeedback, typeFeedback } from './support/feedbackActions';
@@ -136,6 +137,17 @@ describe('a rejected message', () => {
     await pressButton('Senden');
 
     expect(backend.sendFeedback.mock.calls[1][0].questionId).toBeUndefined();
+  });
+
+  it("returns from its editor to the form on Android's back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchWithRejectedMessage();
+    await pressButton('Bearbeiten');
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByText('Nicht angenommen')).toBeOnTheScreen();
   });
 
   it('is deleted only after a confirmation', async () => {

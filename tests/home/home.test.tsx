@@ -48,3 +48,25 @@ it.each([
 
   expect(screen).toHavePathnameWithParams(expectedUrl);
 });
+
+it.each([
+  ['above', '2027-03-24', [/^Noch 14 Tage/, /^Schwachstellen/]],
+  ['below', '2027-03-25', [/^Schwachstellen/, /^Noch 15 Tage/]],
+])('shows the study plan %s the tiles for an exam on %s', async (_position, examDate, expectedLabels) => {
+  await launchApp('/', createLearnerServices({ preferences: { examDate } }));
+
+  const buttons = screen.getAllByRole('button', { name: /^(Noch \d+ Tage|Schwachstellen)/ });
+
+  expect(buttons.map((button) => button.props.accessibilityLabel)).toEqual(expectedLabels.map(expect.stringMatching));
+});
+
+it('shows an answer in a tab that was preloaded before it', async () => {
+  await launchApp();
+  await pressButton('Jetzt loslegen');
+  await pressButton(/^A: /);
+  await pressButton('Schließen');
+
+  await pressButton(/^Üben, /);
+
+  expect(screen.getByRole('button', { name: /1 auf Stufe 1/ })).toBeEnabled();
+});

@@ -92,6 +92,14 @@ describe('practice', () => {
     expect(screen.getByLabelText('Heute 3 von 20 Fragen beantwortet')).toBeOnTheScreen();
   });
 
+  it('shows no promotion for a wrong first answer', async () => {
+    await launchApp('/practice?ids=B-8');
+
+    await answerQuestion('B-8', WRONG_INDEX);
+
+    expect(screen.getByText('Stufe 1')).toBeOnTheScreen();
+  });
+
   it('records one answer for a double tap', async () => {
     const services = await launchApp('/practice?ids=B-1,B-2');
 

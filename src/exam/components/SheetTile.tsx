@@ -6,6 +6,7 @@ import { openPaywall } from '@/premium/openPaywall';
 import { countAttemptQuestions, countCorrectAnswers, type FinishedAttempt } from '@/progress/finishedAttempt';
 import type { ExamVariant } from '@/progress/passRule';
 import { TouchableCard } from '@/ui/Card';
+import { useIsCompactLayout } from '@/ui/compactLayout';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -32,6 +33,7 @@ function getStatus({ bestAttempt, isLocked, isRunning }: SheetTileProps): { text
 
 export function SheetTile(props: SheetTileProps): ReactNode {
   const { sheetNumber, variant, bestAttempt, isLocked, isRunning } = props;
+  const isCompact = useIsCompactLayout();
   const status = getStatus(props);
   const result = bestAttempt ? `${formatOutcome(bestAttempt)}, ${formatScore(bestAttempt)}` : 'noch nicht geschrieben';
   const resultColor = bestAttempt?.passed ? 'correct' : 'incorrect';
@@ -43,7 +45,7 @@ export function SheetTile(props: SheetTileProps): ReactNode {
           ? openPaywall('sheet')
           : router.navigate({ pathname: '/exam/sheet/[sheetNumber]', params: { sheetNumber, variant } })
       }
-      style={styles.tile}
+      style={[styles.tile, isCompact && styles.wideTile]}
     >
       <Row style={styles.top}>
         <Text
@@ -62,7 +64,7 @@ export function SheetTile(props: SheetTileProps): ReactNode {
         variant={status.color === 'textSecondary' ? 'secondary' : 'secondaryStrong'}
         color={status.color}
         isTabular
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1.4}
       >
         {status.text}
       </Text>
@@ -72,6 +74,7 @@ export function SheetTile(props: SheetTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '30%', padding: spacing.md, paddingRight: spacing.sm, gap: spacing.xs },
+  wideTile: { flexBasis: '40%' },
   top: { columnGap: 0, paddingRight: spacing.xs },
   number: { flexGrow: 1 },
 });

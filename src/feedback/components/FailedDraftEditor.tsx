@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '@/services/ServicesContext';
 import { Notice } from '@/ui/Notice';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { useHardwareBack } from '@/ui/useHardwareBack';
 
 import { submitFeedback } from '../delivery';
 import type { FeedbackDraft } from '../drafts';
@@ -24,6 +25,7 @@ export function FailedDraftEditor({ draft, onSubmitted, onBack }: FailedDraftEdi
   const services = useServices();
   const { category, text, rejectedField = '' } = draft;
   const questionId = rejectedField === 'questionId' ? undefined : draft.questionId;
+  useHardwareBack(onBack);
 
   function resubmitDraft(): void {
     onSubmitted(submitFeedback(services, { category, text, questionId }));

@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { updatePreferences } from '@/preferences/hooks/usePreferences';
+import { useHardwareBack } from '@/ui/useHardwareBack';
 
 import { ExamDateStep } from './ExamDateStep';
 import { GoalStep } from './GoalStep';
@@ -15,14 +15,7 @@ export function OnboardingScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex];
 
-  useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useHardwareBack(stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined);
 
   function showNextStep(): void {
     if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);

@@ -16,7 +16,7 @@ import type { Question } from '../../tasks/types';
 import { ConversionScheme } from './ConversionScheme';
 import { PanelFooter, panelStyles } from './PanelFooter';
 
-function FieldVerdict({ field, result }: { field: Field; result: FieldResult }): ReactNode {
+function FieldOutcome({ field, result }: { field: Field; result: FieldResult }): ReactNode {
   const { answerText, isCorrect } = result;
   const expectedText = formatExpected(field);
   return (
@@ -34,7 +34,7 @@ function FieldVerdict({ field, result }: { field: Field; result: FieldResult }):
   );
 }
 
-function getVerdict(results: FieldResult[]): string {
+function describeOutcome(results: FieldResult[]): string {
   if (areAllCorrect(results)) return 'Richtig';
   return results.some(({ answerText }) => answerText !== undefined) ? 'Leider falsch' : 'Nicht beantwortet';
 }
@@ -47,16 +47,16 @@ export function WorkedSolution({ question, results, nextAction }: WorkedSolution
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={panelStyles.content}>
-        <Card style={[styles.verdict, { backgroundColor: colors[`${tone}Container`] }]}>
+        <Card style={[styles.outcome, { backgroundColor: colors[`${tone}Container`] }]}>
           <Row>
             <Icon name={tone === 'correct' ? 'checkmark-circle' : 'close-circle'} color={tone} />
-            <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.3} style={styles.verdictText}>
-              {getVerdict(results)}
+            <Text variant="bodyStrong" color={tone} maxFontSizeMultiplier={1.3} style={styles.outcomeText}>
+              {describeOutcome(results)}
             </Text>
           </Row>
           <View style={styles.fields}>
             {results.map((result, index) => (
-              <FieldVerdict key={index} field={question.fields[index]} result={result} />
+              <FieldOutcome key={index} field={question.fields[index]} result={result} />
             ))}
           </View>
         </Card>
@@ -84,8 +84,8 @@ export function WorkedSolution({ question, results, nextAction }: WorkedSolution
 }
 
 const styles = StyleSheet.create({
-  verdict: { paddingVertical: spacing.md, gap: spacing.xs },
-  verdictText: { flex: 1 },
+  outcome: { paddingVertical: spacing.md, gap: spacing.xs },
+  outcomeText: { flex: 1 },
   field: { maxWidth: '100%' },
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });

@@ -1,7 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useId } from 'react';
+import { use, useCallback, useEffect, useId } from 'react';
 import { AppState } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
+
+import { IsInteractiveContext } from '@/ui/Touchable';
 
 /** One player runs at a time. */
 const playback = proxy<{ activePlayerId?: string }>({ activePlayerId: undefined });
@@ -16,7 +18,7 @@ function togglePlayer(playerId: string): void {
 
 type Playback = { isPlaying: boolean; togglePlayback: () => void; stopPlayback: () => void };
 
-/** The state of a play button. It stops when another one starts, and when the learner leaves the screen or the app. */
+/** The state of a play button. It stops when another one starts, and when the learner leaves the page, the screen or the app. */
 export function usePlayback(): Playback {
   const playerId = useId();
   const isPlaying = useSnapshot(playback, { sync: true }).activePlayerId === playerId;
@@ -34,6 +36,11 @@ export function usePlayback(): Playback {
       };
     }, [stopPlayback]),
   );
+
+  const isInteractive = use(IsInteractiveContext);
+  useEffect(() => {
+    if (!isInteractive) stopPlayback();
+  }, [isInteractive, stopPlayback]);
 
   return { isPlaying, togglePlayback: () => togglePlayer(playerId), stopPlayback };
 }
