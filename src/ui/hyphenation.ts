@@ -12,9 +12,14 @@ const LONG_WORD_PATTERN = /[A-Za-zÀ-ÖØ-öø-ÿ\u00AD]{9,}/g;
 /** In a mail or web address, a hyphen would read as part of the address. */
 const ADDRESS_PATTERN = /\w@\w|www\.|:\/\//;
 
+/** A break that would leave only two letters for the next line. */
+const FINAL_BREAK_PATTERN = /\u00AD(?=..$)/;
+
 const getHyphenator = once(() => createHyphenator(loadGermanPatterns()) as HyphenationFunctionSync);
 
-const hyphenateWord = memoize((word: string) => (word.includes(SOFT_HYPHEN) ? word : getHyphenator()(word)));
+const hyphenateWord = memoize((word: string) =>
+  word.includes(SOFT_HYPHEN) ? word : getHyphenator()(word).replace(FINAL_BREAK_PATTERN, ''),
+);
 
 /** Inserts soft hyphens into long German words. iOS has no automatic hyphenation and would break them at any letter. */
 export function hyphenateText(text: string): string {

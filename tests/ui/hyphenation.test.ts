@@ -20,6 +20,7 @@ describe('hyphenateText', () => {
     ['Sportbootführerschein See', 'Sport|boot|füh|rer|schein See'],
     ['Seeschifffahrtsstraßen-Ordnung', 'See|schiff|fahrts|stra|ßen-Ordnung'],
     ['„manövrierunfähig“', '„ma|nö|vrier|un|fä|hig“'],
+    ['aktualisiere', 'ak|tua|li|siere'],
     ['Überholendes', 'Über|ho|len|des'],
   ])('hyphenates %s', (text, expectedText) => {
     expect(revealSoftHyphens(hyphenateText(text))).toBe(expectedText);

@@ -17,7 +17,7 @@ import { Touchable } from '@/ui/Touchable';
 export function TopicRow({ topic, summary }: { topic: Topic; summary: LevelSummary }): ReactNode {
   const isCompact = useIsCompactLayout();
   const percent = formatPercent(summary.percent);
-  const counts = `${formatCount(summary.questionCount, 'Frage', 'Fragen')} · ${summary.secureCount} sicher`;
+  const counts = `${formatCount(summary.questionCount, 'Frage', 'Fragen')} · ${summary.secureCount}\u00A0sicher`;
   const [newCount, level1Count, level2Count] = summary.countByLevel;
   return (
     <Touchable

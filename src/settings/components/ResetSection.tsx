@@ -30,7 +30,7 @@ export function ResetSection(): ReactNode {
       {status === 'confirming' && (
         <ConfirmDialog
           title="Von vorn anfangen?"
-          message="Stufen, Fehler, Merkliste, Prüfungen, Navigationsaufgaben und Serie werden endgültig gelöscht. Dein Abo und deine Einstellungen bleiben erhalten."
+          message="Endgültig gelöscht werden Stufen, Fehler, Merkliste, Prüfungen, Navigationsaufgaben und Serie. Dein Abo und deine Einstellungen bleiben erhalten."
           confirmLabel="Lernstand löschen"
           isDestructive
           onConfirm={confirmReset}

@@ -30,11 +30,12 @@ export function ArticleScreen({ articleId }: { articleId: string }): ReactNode {
   const article = content.articlesById.get(articleId);
   if (!article) return <NotFoundScreen title="Diesen Artikel gibt es nicht" />;
 
+  const topicTitle = content.topicsById.get(article.topicId)?.title;
   const questions = findArticleQuestions(content, articleId);
   const practiceAction = getPracticeAction(articleId, questions);
   return (
-    <Screen header={<ScreenHeader />} footer={practiceAction && <Button {...practiceAction} />}>
-      <ArticleTitle title={article.title} caption={content.topicsById.get(article.topicId)?.title} />
+    <Screen header={<ScreenHeader title={topicTitle} />} footer={practiceAction && <Button {...practiceAction} />}>
+      <ArticleTitle title={article.title} />
       <ArticleBody markdown={article.bodyMarkdown} />
       <Deferred>
         <MnemonicBox mnemonic={article.mnemonic} />

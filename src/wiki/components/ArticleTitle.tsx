@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/ui/Text';
 import { spacing, typography } from '@/ui/tokens';
@@ -9,25 +9,20 @@ const MAX_FONT_SCALE = 1.3;
 const GLYPH_WIDTH_EM = 0.55;
 
 /** The title shrinks until its longest word fits on one line. */
-export function ArticleTitle({ title, caption }: { title: string; caption: string | undefined }): ReactNode {
+export function ArticleTitle({ title }: { title: string }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { fontSize, lineHeight } = typography.title;
   const longestWordLength = Math.max(...title.split(/[ -]/).map((word) => word.length));
   const fittingScale = (width - 2 * spacing.lg) / (longestWordLength * GLYPH_WIDTH_EM * fontSize);
   const scale = Math.min(fontScale, MAX_FONT_SCALE, fittingScale);
   return (
-    <View>
-      <Text variant="secondary" color="textSecondary">
-        {caption}
-      </Text>
-      <Text
-        variant="title"
-        role="heading"
-        allowFontScaling={false}
-        style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
-      >
-        {title}
-      </Text>
-    </View>
+    <Text
+      variant="title"
+      role="heading"
+      allowFontScaling={false}
+      style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
+    >
+      {title}
+    </Text>
   );
 }
