@@ -20,7 +20,9 @@ import { SubmitDialog } from './SubmitDialog';
 const FOOTER_BUTTON = { color: 'primary', background: 'primaryContainer', size: 52 } as const;
 
 function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
-  const { items, currentIndex, sheetNumber, startedAt, durationSec } = attempt;
+  // The questions of an attempt never change. Keeping the first array lets an answer skip the pages' render.
+  const [items] = useState(attempt.items);
+  const { currentIndex, sheetNumber, startedAt, durationSec } = attempt;
   const [overlay, setOverlay] = useState<'navigator' | 'submit'>();
   const isLastQuestion = currentIndex === items.length - 1;
 
@@ -73,6 +75,7 @@ function RunningExam({ attempt }: { attempt: RunningAttempt }): ReactNode {
         renderPage={(itemIndex) => (
           <ExamQuestion
             item={items[itemIndex]}
+            itemIndex={itemIndex}
             caption={`Bogen ${sheetNumber} · Frage ${itemIndex + 1} von ${items.length}`}
           />
         )}
@@ -92,7 +95,7 @@ export function ExamRunScreen(): ReactNode {
   const [resultId, setResultId] = useState(unseenAttemptId);
   if (unseenAttemptId !== null && unseenAttemptId !== resultId) setResultId(unseenAttemptId);
 
-  if (runningAttempt) return <RunningExam attempt={runningAttempt} />;
+  if (runningAttempt) return <RunningExam key={runningAttempt.id} attempt={runningAttempt} />;
   return resultId === null ? <Redirect href="/exams" /> : <ExamResultScreen attemptId={resultId} />;
 }
 
