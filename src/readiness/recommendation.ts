@@ -53,19 +53,27 @@ function getDelayRank(card: CardState, now: Date): number {
   return gapDays < REPEAT_GAP_DAYS[Math.min(card.correctStreak, REPEAT_GAP_DAYS.length - 1)] ? 1 : 0;
 }
 
-/** Orders `questions` by how much practising them now raises readiness. Ties keep their order. */
-export function sortByReadinessGain(questions: Question[], input: ReadinessInput): Question[] {
+type Priority = { delayRank: number; gain: number; probability: number };
+
+/** By question id, the keys by which `sortByPriority` orders. */
+export function getPriorities(input: ReadinessInput): Record<string, Priority> {
   const getProbability = createProbabilityLookup(input);
   const weights = getQuestionWeights(input, (questionId) => SAFETY_FACTOR * getProbability(questionId));
+  return Object.fromEntries(
+    input.content.questions.map(({ id }) => {
+      const probability = getProbability(id);
+      const gain = (weights.get(id) ?? 0) * Math.max(SUFFICIENT_PROBABILITY - probability, 0);
+      return [id, { delayRank: getDelayRank(getCard(input.cards, id), input.now), gain, probability }];
+    }),
+  );
+}
+
+/** Orders `questions` by how much practising them now raises readiness. Ties keep their order. */
+export function sortByPriority(questions: Question[], priorities: Record<string, Priority>): Question[] {
   return questions
-    .map((question) => {
-      const delayRank = getDelayRank(getCard(input.cards, question.id), input.now);
-      const probability = getProbability(question.id);
-      const gain = (weights.get(question.id) ?? 0) * Math.max(SUFFICIENT_PROBABILITY - probability, 0);
-      return { question, delayRank, gain, probability };
-    })
+    .map((question) => ({ question, priority: priorities[question.id] }))
     .sort(
-      (first, second) =>
+      ({ priority: first }, { priority: second }) =>
         first.delayRank - second.delayRank || second.gain - first.gain || first.probability - second.probability,
     )
     .map(({ question }) => question);

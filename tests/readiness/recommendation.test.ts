@@ -1,12 +1,12 @@
 import { applyAnswerToCard, NEW_CARD } from '@/progress/cardBox';
-import { sortByReadinessGain } from '@/readiness/recommendation';
+import { getPriorities, sortByPriority } from '@/readiness/recommendation';
 
 import { content, createCard, createCards, createInput, getDate, NOW } from './support';
 
 const secureCards = createCards(() => createCard(5, 1));
 
 function getRecommendedIds(overrides) {
-  return sortByReadinessGain(content.questions, createInput(overrides)).map((question) => question.id);
+  return sortByPriority(content.questions, getPriorities(createInput(overrides))).map((question) => question.id);
 }
 
 function countAppearances(questionId) {

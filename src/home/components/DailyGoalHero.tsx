@@ -9,6 +9,7 @@ import { useAccess } from '@/premium/hooks/useAccess';
 import { countStreakDays, getDailyLog } from '@/progress/dailyLog';
 import { useProgress } from '@/progress/hooks/useProgress';
 import { hasAnsweredAny } from '@/progress/questionFilters';
+import { usePreparedRecommendation } from '@/readiness/hooks/useReadiness';
 import { useCurrentTime } from '@/services/currentTime';
 import { BrandBackground } from '@/ui/BrandBackground';
 import { Button } from '@/ui/Button';
@@ -36,6 +37,7 @@ export function DailyGoalHero(): ReactNode {
   const { cards, dailyLogs } = useProgress();
   const access = useAccess();
   const now = useCurrentTime();
+  usePreparedRecommendation();
   const { answeredCount } = getDailyLog(dailyLogs, now);
   const streakDays = countStreakDays(dailyLogs, now);
   const isGoalReached = answeredCount >= dailyGoal;
