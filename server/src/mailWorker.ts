@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { Logger as QueueLogger, run, runMigrations, type RunnerOptions, type TaskList } from 'graphile-worker';
@@ -81,14 +81,22 @@ async function unlockStaleJobs({ pool, logger }: MailWorkerOptions): Promise<voi
   }
 }
 
-/** Restarts the runner, which exits if the database is unavailable for too long, until `signal` aborts. */
+/**
+ * Restarts the runner after it exits or a poll fails, until `signal` aborts. graphile-worker caches a failed first poll
+ * by options object and would repeat that error forever, so each start gets a new object.
+ */
 async function superviseRunner(runnerOptions: RunnerOptions, signal: AbortSignal, logger: Logger): Promise<void> {
   const abortEvent = once(signal, 'abort');
   while (!signal.aborted) {
     try {
-      const runner = await run(runnerOptions);
-      await Promise.race([runner.promise, abortEvent]);
-      if (signal.aborted) return await runner.stop();
+      const events = new EventEmitter();
+      const pollFailure = once(events, 'worker:getJob:error').then(([{ error }]) =>
+        logger.warn({ err: error }, 'Polling the mail queue failed'),
+      );
+      const runner = await run({ ...runnerOptions, events });
+      await Promise.race([runner.promise, pollFailure, abortEvent]);
+      await runner.stop();
+      if (signal.aborted) return;
     } catch (error) {
       logger.error({ err: error }, 'Mail queue runner failed');
     }

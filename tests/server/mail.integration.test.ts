@@ -121,6 +121,21 @@ it('delivers the mail whose job was running when the process was killed', async 
   expect(environment.smtp.acceptedMails).toMatchObject([{ messageId: MESSAGE_ID }]);
 });
 
+it('delivers mail after the database failed during the first poll', async () => {
+  const { database } = environment;
+  await server.stop('SIGTERM');
+  // The first poll registers the task in this table.
+  await database.queryRows('alter table graphile_worker._private_tasks add constraint fault check (false) not valid');
+  server = await environment.startServer();
+  await waitUntil(() => server.logLines.some((line) => line.includes('violates check constraint')));
+  await database.queryRows('alter table graphile_worker._private_tasks drop constraint fault');
+
+  await sendFeedback();
+  await waitUntilQueueIsEmpty();
+
+  expect(environment.smtp.acceptedMails).toMatchObject([{ messageId: MESSAGE_ID }]);
+});
+
 it('delivers mail again after a database outage', async () => {
   await environment.database.beginOutage();
   await waitUntil(() => server.logLines.some((line) => line.includes('not currently accepting connections')));
