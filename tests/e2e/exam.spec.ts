@@ -44,6 +44,7 @@ test('acceptance check 8: scores an attempt as expired when the app reopens afte
   await page.goto('/');
   await tapControl(page, /^Dein Bogen ist ausgewertet/);
 
+  await expect(page.getByRole('heading', { name: 'Bogen 1', exact: true })).toBeVisible();
   await expect(page.getByText('1 von 30 richtig · Zeit abgelaufen')).toBeVisible();
 });
 

@@ -86,6 +86,7 @@ describe('exam result', () => {
 
     await pressButton(/^Bogen 1 · Nicht bestanden/);
 
+    expect(screen.getByRole('heading', { name: 'Bogen 1' })).toBeOnTheScreen();
     expect(screen.getByText(/^0 von 30 richtig/)).toBeOnTheScreen();
   });
 

@@ -75,6 +75,7 @@ describe('exam run', () => {
     await launchApp('/', services);
     await pressButton(/^Dein Bogen ist ausgewertet/);
 
+    expect(screen.getByRole('heading', { name: 'Bogen 1' })).toBeOnTheScreen();
     expect(screen.getByText('1 von 30 richtig · Zeit abgelaufen')).toBeOnTheScreen();
     expect(services.storage.readStore(examHistoryStore).attempts).toMatchObject([{ status: 'expired', passed: false }]);
   });
